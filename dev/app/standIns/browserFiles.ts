@@ -1,0 +1,3 @@
+import type { Files } from '@rackmates/mobile/src/services/files/files';
+
+export const browserFiles: Files = {}; // SEED

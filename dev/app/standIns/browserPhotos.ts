@@ -1,0 +1,3 @@
+import type { Photos } from '@rackmates/mobile/src/services/photos/photos';
+
+export const browserPhotos: Photos = {}; // SEED

@@ -1,0 +1,3 @@
+import type { Billing } from '@rackmates/mobile/src/services/billing/billing';
+
+export const localBilling: Billing = {}; // SEED

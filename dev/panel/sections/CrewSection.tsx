@@ -1,0 +1,3 @@
+export function CrewSection() {
+  return null; // SEED
+}

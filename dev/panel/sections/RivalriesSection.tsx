@@ -1,0 +1,3 @@
+export function RivalriesSection() {
+  return null; // SEED
+}

@@ -1,0 +1,3 @@
+export function CheerBanner() {
+  return null; // SEED
+}

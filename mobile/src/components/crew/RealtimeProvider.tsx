@@ -1,0 +1,3 @@
+export function RealtimeProvider({ children }: { children: React.ReactNode }) {
+  return children; // SEED
+}

@@ -1,0 +1,3 @@
+export function MinimisedWorkout() {
+  return null; // SEED
+}

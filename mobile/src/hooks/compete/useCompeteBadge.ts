@@ -1,0 +1,3 @@
+export function useCompeteBadge(): number {
+  return 0; // SEED
+}

@@ -1,0 +1,3 @@
+export function useCompeteUpdates(): void {
+  return; // SEED
+}

@@ -1,0 +1,3 @@
+export function useCrewBadge(): number {
+  return 0; // SEED
+}

@@ -1,0 +1,3 @@
+export function useCrewUpdates(): void {
+  return; // SEED
+}

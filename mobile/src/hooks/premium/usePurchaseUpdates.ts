@@ -1,0 +1,3 @@
+export function usePurchaseUpdates(): void {
+  return; // SEED
+}

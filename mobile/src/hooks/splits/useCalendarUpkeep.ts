@@ -1,0 +1,3 @@
+export function useCalendarUpkeep(): void {
+  return; // SEED
+}

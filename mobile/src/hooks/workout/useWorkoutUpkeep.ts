@@ -1,0 +1,3 @@
+export function useWorkoutUpkeep(): void {
+  return; // SEED
+}

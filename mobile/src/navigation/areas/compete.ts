@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type CompeteParams = { Rivalry: { rivalryId: string } };
+
+export const competeScreens: ScreenTable<CompeteParams> = {}; // SEED

@@ -1,0 +1,5 @@
+import type { ScreenTable } from '../screenTable';
+
+export type ProgressParams = { Record: { exerciseId: string }; EditProfile: undefined };
+
+export const progressScreens: ScreenTable<ProgressParams> = {}; // SEED

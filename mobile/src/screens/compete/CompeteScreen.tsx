@@ -1,0 +1,3 @@
+export function CompeteScreen() {
+  return null; // SEED
+}

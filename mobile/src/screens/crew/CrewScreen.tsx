@@ -1,0 +1,3 @@
+export function CrewScreen() {
+  return null; // SEED
+}

@@ -1,0 +1,3 @@
+import type { PhoneCalendar } from './calendar';
+
+export const deviceCalendar: PhoneCalendar = {}; // SEED

@@ -1,0 +1,3 @@
+import type { Contacts } from './contacts';
+
+export const deviceContacts: Contacts = {}; // SEED

@@ -1,0 +1,3 @@
+import type { LocalNotifications } from './notifications';
+
+export const deviceNotifications: LocalNotifications = {}; // SEED

@@ -1,0 +1,3 @@
+import type { PushSource } from './push';
+
+export const socketPush: PushSource = {}; // SEED

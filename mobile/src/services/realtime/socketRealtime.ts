@@ -1,0 +1,3 @@
+import type { Realtime } from './realtime';
+
+export const socketRealtime: Realtime = {}; // SEED

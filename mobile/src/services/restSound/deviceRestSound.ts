@@ -1,0 +1,3 @@
+import type { RestSound } from './restSound';
+
+export const deviceRestSound: RestSound = {}; // SEED

@@ -1,3 +1,33 @@
-export function RealtimeProvider({ children }: { children: React.ReactNode }) {
-  return children; // SEED
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { RealtimeContext } from '../../hooks/crew/useRealtime';
+import { useApi } from '../../hooks/useApi';
+import { useServices } from '../../hooks/useServices';
+
+/** Loading Socket.IO and catching up must not compete with the first screen. */
+const AFTER_FIRST_PAINT_MS = 600;
+
+export function RealtimeProvider({ children }: { children: ReactNode }) {
+  const { realtime, online, foreground } = useServices();
+  const { baseUrl, token } = useApi();
+  const connection = useMemo(
+    () => realtime({ url: baseUrl, token: token ?? '' }),
+    [realtime, baseUrl, token],
+  );
+
+  useEffect(() => {
+    // Coming back to signal, or to the app, is worth a try at once, however long the backoff has grown.
+    function follow() {
+      if (!online.current()) connection.close();
+      else if (!connection.connected.current()) connection.open();
+    }
+    const start = setTimeout(follow, AFTER_FIRST_PAINT_MS);
+    const stops = [online.subscribe(follow), foreground.subscribe(follow)];
+    return () => {
+      clearTimeout(start);
+      stops.forEach((stop) => stop());
+      connection.close();
+    };
+  }, [connection, online, foreground]);
+
+  return <RealtimeContext value={connection}>{children}</RealtimeContext>;
 }

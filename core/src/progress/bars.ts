@@ -1,0 +1,28 @@
+import type { DayRange } from '../time/day';
+import type { WorkoutDigest } from '../workouts/digest';
+import { firstDayOf, splitRange, type CalendarUnit } from './calendarUnits';
+import { groupWorkouts } from './groups';
+import { lengthInDays } from './period';
+import { inRange, totalsOf, type Totals } from './totals';
+
+export interface Bar extends DayRange {
+  totals: Totals;
+  workouts: WorkoutDigest[];
+}
+
+/** The finest unit that leaves about 36 bars at most, which is what a phone's width holds. */
+export function barUnit(range: DayRange): CalendarUnit {
+  const days = lengthInDays(range);
+  if (days <= 35) return 'day';
+  if (days <= 26 * 7) return 'week';
+  return days <= 3 * 366 ? 'month' : 'year';
+}
+
+export function barsOf(digests: readonly WorkoutDigest[], range: DayRange): Bar[] {
+  const unit = barUnit(range);
+  const groups = groupWorkouts(unit, inRange(digests, range));
+  return splitRange(unit, range).map((piece) => {
+    const workouts = groups.get(firstDayOf(unit, piece.from)) ?? [];
+    return { ...piece, workouts, totals: totalsOf(workouts) };
+  });
+}

@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { climbOf, historiesOf, latestRecords } from './climb';
+
+const entry = (achievedAt, weightKg, reps, exerciseId = 'bench-press') => ({
+  achievedAt,
+  weightKg,
+  reps,
+  exerciseId,
+});
+const valuesOf = (steps) => steps.map(({ value }) => value);
+
+test('the climb is the running maximum by date, with each step’s gain', () => {
+  const steps = climbOf(
+    [entry(4, 102.5, 1), entry(1, 90, 5), entry(2, 100, 3), entry(3, 95, 5)],
+    'max_weight',
+  );
+  expect(steps.map(({ value, gain }) => [value, gain])).toEqual([
+    [90, null],
+    [100, 10],
+    [102.5, 2.5],
+  ]);
+});
+
+test('a tie is no step', () => {
+  expect(climbOf([entry(1, 87.5, 2), entry(2, 80, 5)], 'est_1rm')).toHaveLength(1);
+});
+
+test('a climb only rises, in whatever order its entries arrived', () => {
+  const entries = fc.array(fc.tuple(fc.nat(20), fc.nat(200), fc.integer({ min: 1, max: 15 })));
+  fc.assert(
+    fc.property(entries, (lifts) => {
+      const arrived = lifts.map((lift) => entry(...lift));
+      const values = valuesOf(climbOf(arrived, 'est_1rm'));
+      expect(values).toEqual([...new Set(values)].sort((a, b) => a - b));
+      expect(valuesOf(climbOf(arrived.toReversed(), 'est_1rm'))).toEqual(values);
+    }),
+  );
+});
+
+test('a bodyweight exercise climbs in reps, and has no 0 kg record', () => {
+  const histories = historiesOf([entry(1, 0, 8), entry(2, 0, 12)]);
+  expect(histories.map(({ kind, steps }) => [kind, valuesOf(steps)])).toEqual([['max_reps', [8, 12]]]);
+});
+
+test('the list of records is most recent first, each with the kind that it raised last', () => {
+  const entries = [entry(1, 100, 5), entry(2, 140, 5, 'squat'), entry(3, 100, 6)];
+  expect(latestRecords(entries).map(({ exerciseId, kind }) => [exerciseId, kind])).toEqual([
+    ['bench-press', 'est_1rm'],
+    ['squat', 'max_weight'],
+  ]);
+});

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoutes } from '../api/contract';
+import { splitSchema } from '../splits/splitSchema';
 import { meSchema } from '../users/contract';
 import { MAX_ITEMS_PER_PUSH } from './limits';
 import { changeSchema } from './readChange';
@@ -10,7 +11,6 @@ import {
   headerSchema,
   preferencesSchema,
   setSchema,
-  splitSchema,
 } from './schemas';
 
 const itemSchema = z.object({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Refusal } from '../api/contract';
+import { splitSchema } from '../splits/splitSchema';
 import { MAX_SETS_PER_WORKOUT } from '../workouts/workout';
 import { isWorkoutChange, type Change } from './change';
 import { MAX_ENTRIES_PER_CHANGE } from './limits';
@@ -11,7 +12,6 @@ import {
   headerSchema,
   preferencesSchema,
   setSchema,
-  splitSchema,
 } from './schemas';
 
 const UNREADABLE = 'Rackmates could not read this change. Update the app, then retry.';

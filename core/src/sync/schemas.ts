@@ -89,27 +89,6 @@ export const exerciseSettingsSchema = z.object({
   restSeconds: restSeconds.nullable(),
 });
 
-const splitDaySchema = z.object({
-  id: z.uuid(),
-  name: typedText(MAX_WORKOUT_NAME),
-  weekday: z.int().min(0).max(6),
-  exerciseIds: z.array(exerciseIdSchema).max(100),
-  calendarEventIds: z.array(typedText(300)).max(200),
-});
-
-export const splitSchema = z.object({
-  id: z.uuid(),
-  name: typedText(MAX_WORKOUT_NAME),
-  weeks: z.int().min(1).max(52),
-  startDate: z.iso.date(DATE_RANGE).nullable(),
-  timeOfDay: z
-    .int()
-    .min(0)
-    .lt(24 * 60),
-  days: z.array(splitDaySchema).max(7),
-  deletedAt: instant.nullable(),
-});
-
 const plateWeight = z.number().min(0).max(MAX_WEIGHT_KG);
 const barSetup = z.object({ bar: plateWeight, plates: z.array(plateWeight).max(50) });
 

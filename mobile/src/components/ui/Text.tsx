@@ -1,0 +1,46 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { palette, themedStyles, typeScale, type ColorRole, type TextVariant } from '../../theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  centered?: boolean;
+  /** Figures of equal width, for clocks and columns. */
+  tabular?: boolean;
+  /** Takes the rest of its row, and wraps or shortens there. */
+  grow?: boolean;
+}
+
+const MAX_TEXT_SCALE = 1.6;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  tabular,
+  grow,
+  style,
+  ...rest
+}: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[
+        styles[variant],
+        { color: palette[color] },
+        centered && styles.centered,
+        tabular && styles.tabular,
+        grow && styles.grow,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = themedStyles(() => ({
+  ...typeScale,
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  grow: { flex: 1 },
+}));

@@ -1,1 +1,4 @@
-export interface KeepAwake {} // SEED
+export interface KeepAwake {
+  /** Keeps the screen on until the function that it returns is called. */
+  hold(): () => void;
+}

@@ -1,3 +1,65 @@
-import type { LocalNotifications } from './notifications';
+import {
+  AndroidImportance,
+  cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationPermissionsStatus,
+  type NotificationTriggerInput,
+} from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import type { LocalNotifications, Notice, NotificationPermission } from './notifications';
 
-export const deviceNotifications: LocalNotifications = {}; // SEED
+const ANDROID_12 = 31;
+
+let prepared: Promise<unknown> | undefined;
+
+/** Android asks for permission only once a channel exists. */
+function prepare() {
+  setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: false,
+        shouldShowList: false,
+        shouldPlaySound: false,
+        shouldSetBadge: false,
+      }),
+  });
+  return Promise.all([
+    setNotificationChannelAsync('rest', { name: 'Rest timer', importance: AndroidImportance.HIGH }),
+    setNotificationChannelAsync('crew', { name: 'Crew', importance: AndroidImportance.DEFAULT }),
+  ]);
+}
+
+function toPermission({ granted, canAskAgain }: NotificationPermissionsStatus): NotificationPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'unasked' : 'denied';
+}
+
+async function post({ id, title, body }: Notice, trigger: NotificationTriggerInput) {
+  await (prepared ??= prepare());
+  await scheduleNotificationAsync({ identifier: id, content: { title, body, sound: true }, trigger });
+}
+
+export const deviceNotifications: LocalNotifications = {
+  permission: async () => toPermission(await getPermissionsAsync()),
+  async requestPermission() {
+    await (prepared ??= prepare());
+    return toPermission(await requestPermissionsAsync());
+  },
+  openSettings: () => Linking.openSettings(),
+  openExactAlarmSettings:
+    Platform.OS === 'android' && Platform.Version >= ANDROID_12
+      ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+      : null,
+  schedule: (notice, at) =>
+    post(notice, { type: SchedulableTriggerInputTypes.DATE, date: at, channelId: notice.channel }),
+  show: (notice) => post(notice, { channelId: notice.channel }),
+  async cancel(id) {
+    await Promise.all([cancelScheduledNotificationAsync(id), dismissNotificationAsync(id)]);
+  },
+};

@@ -1,1 +1,4 @@
-export interface RestSound {} // SEED
+export interface RestSound {
+  /** A short chime over whatever the lifter is listening to. */
+  play(): void;
+}

@@ -1,0 +1,84 @@
+import { loggedSets } from './conversion';
+import { editBlock, findRow, isOpen, patchRow } from './draft';
+import type { Block, Draft, Effort, Load, Row } from './draft';
+
+export const openRow = (id: string, filled: Partial<Row> = {}): Row => ({
+  id,
+  load: null,
+  reps: null,
+  lastTime: null,
+  filledBy: 'guess',
+  completedAt: null,
+  isPr: false,
+  label: null,
+  rpe: null,
+  note: '',
+  ...filled,
+});
+
+/** One more set like the block's last. */
+export function nextRow(block: Block, id: string): Row {
+  const last = block.rows.at(-1);
+  return openRow(id, { load: last?.load ?? null, reps: last?.reps ?? null });
+}
+
+/** A new weight carries to the untouched rows below that held the same weight. */
+function carryLoad(draft: Draft, rowId: string, load: Load): Draft {
+  const place = findRow(draft, rowId);
+  if (!place) return draft;
+  const from = place.block.rows.indexOf(place.row);
+  const follows = (row: Row, index: number) =>
+    index > from && isOpen(row) && row.filledBy !== 'lifter' && row.load?.kg === place.row.load?.kg;
+  if (load.kg === place.row.load?.kg) return draft;
+  return editBlock(draft, place.block.id, (block) => ({
+    ...block,
+    rows: block.rows.map((row, index) => (follows(row, index) ? { ...row, load } : row)),
+  }));
+}
+
+export function fillRow(draft: Draft, rowId: string, filled: Partial<Pick<Row, 'load' | 'reps'>>): Draft {
+  const carried = filled.load ? carryLoad(draft, rowId, filled.load) : draft;
+  return patchRow(carried, rowId, { ...filled, filledBy: 'lifter' });
+}
+
+export const guessRow = (draft: Draft, rowId: string, guess: Effort): Draft =>
+  patchRow(carryLoad(draft, rowId, guess.load), rowId, guess);
+
+export const insertRows = (draft: Draft, blockId: string, index: number, rows: Row[]): Draft =>
+  editBlock(draft, blockId, (block) => ({
+    ...block,
+    rows: [...block.rows.slice(0, index), ...rows, ...block.rows.slice(index)],
+  }));
+
+export function withdraw(draft: Draft, rowIds: string[]): Draft {
+  if (draft.state !== 'live') return draft;
+  const leaving = draft.blocks.flatMap(loggedSets).filter((set) => rowIds.includes(set.id));
+  const earlier = draft.withdrawn.filter((set) => !leaving.some(({ id }) => id === set.id));
+  return { ...draft, withdrawn: [...earlier, ...leaving.map((set) => ({ ...set, completedAt: null }))] };
+}
+
+export const uncheckRow = (draft: Draft, rowId: string): Draft =>
+  patchRow(withdraw(draft, [rowId]), rowId, { completedAt: null });
+
+export function removeRow(draft: Draft, rowId: string): Draft {
+  const place = findRow(draft, rowId);
+  if (!place) return draft;
+  return editBlock(withdraw(draft, [rowId]), place.block.id, (block) => ({
+    ...block,
+    rows: block.rows.filter((row) => row.id !== rowId),
+  }));
+}
+
+/** Warm-ups go before the first set still to do. The rows after them become the plan, so no guess replaces them. */
+export function addWarmUps(draft: Draft, blockId: string, warmUps: (Effort & { id: string })[]): Draft {
+  const added = warmUps.map(({ id, ...effort }) =>
+    openRow(id, { ...effort, label: 'warmup', filledBy: 'plan' }),
+  );
+  return editBlock(draft, blockId, (block) => {
+    const kept = block.rows
+      .filter((row) => !(isOpen(row) && row.label === 'warmup' && row.filledBy !== 'lifter'))
+      .map((row): Row => (row.filledBy === 'guess' ? { ...row, filledBy: 'plan' } : row));
+    const index = Math.max(0, kept.findIndex(isOpen));
+    return { ...block, rows: [...kept.slice(0, index), ...added, ...kept.slice(index)] };
+  });
+}

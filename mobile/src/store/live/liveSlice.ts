@@ -1,0 +1,20 @@
+import type { ExerciseSession } from '@rackmates/core/workouts/workout';
+import { combineReducers, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { editorReducer, edits } from './editorSlice';
+
+/** Past sessions by exercise id, newest first. */
+type PastSessions = Record<string, ExerciseSession[]>;
+
+const past = createSlice({
+  name: 'livePast',
+  initialState: {} as PastSessions,
+  reducers: {
+    pastLoaded: (state, action: PayloadAction<PastSessions>) => void Object.assign(state, action.payload),
+  },
+  extraReducers: (builder) => builder.addCase(edits.closed, () => ({})),
+});
+
+export const { pastLoaded } = past.actions;
+
+/** `editor` is what the device stores. `past` is read again from history, so that a key press writes little. */
+export const liveReducer = combineReducers({ editor: editorReducer, past: past.reducer });

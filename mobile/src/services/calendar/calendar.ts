@@ -1,1 +1,14 @@
-export interface PhoneCalendar {} // SEED
+import type { CalendarEvent } from '@rackmates/core/splits/calendarEvents';
+
+export interface FoundEvent extends CalendarEvent {
+  remove(): Promise<void>;
+}
+
+export interface PhoneCalendar {
+  hasAccess(): Promise<boolean>;
+  /** Shows the system's prompt, if the lifter has not answered it yet. */
+  requestAccess(): Promise<boolean>;
+  list(from: number, to: number): Promise<FoundEvent[]>;
+  /** One by one, so a failure may leave some of them added. */
+  add(events: CalendarEvent[]): Promise<void>;
+}

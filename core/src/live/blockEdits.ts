@@ -1,5 +1,4 @@
 import { isOpen, type Block, type Draft } from './draft';
-import { withdraw } from './rowEdits';
 
 /** The blocks in runs: a superset's members together, and any other block by itself. */
 export function groupsOf(blocks: Block[]): Block[][] {
@@ -29,9 +28,8 @@ export const insertBlocks = (draft: Draft, index: number, blocks: Block[]): Draf
   withBlocks(draft, [...draft.blocks.slice(0, index), ...blocks, ...draft.blocks.slice(index)]);
 
 export function removeBlock(draft: Draft, blockId: string): Draft {
-  const rowIds = draft.blocks[indexOf(draft, blockId)]?.rows.map((row) => row.id) ?? [];
   const others = draft.blocks.filter(({ id }) => id !== blockId);
-  return withBlocks(withdraw(draft, rowIds), others);
+  return withBlocks(draft, others);
 }
 
 /** Sets already logged stay with the exercise that they were done on. */
@@ -86,5 +84,5 @@ export function dropOpenRows(draft: Draft): Draft {
   const blocks = draft.blocks
     .map((block) => ({ ...block, rows: block.rows.filter((row) => !isOpen(row)) }))
     .filter((block) => block.rows.length > 0);
-  return { ...withBlocks(draft, blocks), withdrawn: [] };
+  return withBlocks(draft, blocks);
 }

@@ -1,12 +1,10 @@
 import type { Exercise } from '../exercises/exercise';
+import { loadOf, type PastSet } from '../prediction/situation';
 import type { Lift } from '../records/record';
 import { isCompleted, type SetEntry, type Workout } from '../workouts/workout';
 import { nameOf, type Block, type Draft, type Effort, type Row } from './draft';
 
-export const effortOf = (set: Pick<SetEntry, 'weightKg' | 'assistKg' | 'typedIn' | 'reps'>): Effort => ({
-  load: { kg: set.assistKg ?? set.weightKg, typedIn: set.typedIn },
-  reps: set.reps,
-});
+export const effortOf = (set: PastSet): Effort => ({ load: loadOf(set), reps: set.reps });
 
 /** On an assisted exercise the number is help, not load. */
 export const liftOf = ({ loadType }: Pick<Block, 'loadType'>, { load, reps }: Effort): Required<Lift> =>
@@ -24,16 +22,13 @@ export function loggedSets(block: Block, blockIndex = 0): SetEntry[] {
   });
 }
 
-/** What is stored and sent of a draft. Rows that were never checked stay on this device. */
+/** What is stored and sent of a draft. Rows that are not checked stay on this device. */
 export function toWorkout(draft: Draft): Workout {
-  const { id, note, day, startedAt, endedAt, state, splitDayId, imported } = draft;
-  const logged = draft.blocks.flatMap(loggedSets);
-  const unchecked = draft.withdrawn.filter((set) => !logged.some((other) => other.id === set.id));
-  const sets = [...logged, ...unchecked].sort((a, b) => a.block - b.block || a.order - b.order);
-  return { id, name: nameOf(draft), note, day, startedAt, endedAt, state, splitDayId, imported, sets };
+  const { blocks, ...header } = draft;
+  return { ...header, name: nameOf(draft), sets: blocks.flatMap(loggedSets) };
 }
 
-function toRow(set: SetEntry): Row {
+export function toRow(set: SetEntry): Row {
   const { id, completedAt, isPr, label, rpe, note } = set;
   return { id, completedAt, isPr, label, rpe, note, ...effortOf(set), lastTime: null, filledBy: 'lifter' };
 }
@@ -63,5 +58,5 @@ export function fromWorkout({ sets, ...header }: Workout, exerciseOf: (id: strin
     blocks.set(id, block);
     block.rows.push(toRow(set));
   }
-  return { ...header, blocks: [...blocks.values()], withdrawn: [], entries: [] };
+  return { ...header, blocks: [...blocks.values()] };
 }

@@ -1,14 +1,7 @@
 import type { LoadType, Muscle } from '../exercises/exercise';
-import type { RecordEntry } from '../records/record';
-import type { Unit } from '../weights/units';
+import type { Load } from '../prediction/situation';
 import { nameFromMuscles } from '../workouts/naming';
 import type { SetEntry, WorkoutHeader } from '../workouts/workout';
-
-/** The number in a weight field: the load, or the help on an assisted exercise. */
-export interface Load {
-  kg: number;
-  typedIn: Unit;
-}
 
 export interface Effort {
   load: Load;
@@ -28,7 +21,8 @@ export interface Block {
   id: string;
   exerciseId: string;
   loadType: LoadType;
-  muscle: Muscle;
+  /** For the workout's name. Null on a block that arrived from another phone. */
+  muscle: Muscle | null;
   /** Neighbours that share a number are one superset. */
   superset: number | null;
   rows: Row[];
@@ -40,10 +34,6 @@ export interface Draft extends Omit<WorkoutHeader, 'name'> {
   /** Null while it names itself. */
   name: string | null;
   blocks: Block[];
-  /** Sets that were logged, then unchecked or removed. A deletion is final, so they travel as unchecked until Finish. */
-  withdrawn: SetEntry[];
-  /** Kept with the flags that they back, so that one write stores both. */
-  entries: RecordEntry[];
 }
 
 export interface Place {
@@ -56,7 +46,7 @@ export const isOpen = (row: Row): boolean => row.completedAt === null;
 export const rowsOf = (draft: Draft): Row[] => draft.blocks.flatMap((block) => block.rows);
 
 export const nameOf = (draft: Draft): string =>
-  draft.name ?? nameFromMuscles(draft.blocks.map((block) => block.muscle));
+  draft.name ?? nameFromMuscles(draft.blocks.flatMap((block) => block.muscle ?? []));
 
 export function findRow(draft: Draft, rowId: string): Place | undefined {
   for (const block of draft.blocks) {

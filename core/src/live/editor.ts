@@ -1,10 +1,9 @@
-import type { RecordEntry } from '../records/record';
 import { startRest, type Rest } from '../rest/rest';
 import type { Unit } from '../weights/units';
 import { insertBlocks } from './blockEdits';
 import { findRow, isOpen, patchRow, type Block, type Draft, type Row } from './draft';
 import { isMidRound, lastLogged } from './order';
-import { insertRows, nextRow, uncheckRow } from './rowEdits';
+import { insertRows, nextRow } from './rowEdits';
 import { applyTyping, type Field, type Typing } from './typing';
 
 /** A draft and where the lifter is in it. */
@@ -78,7 +77,7 @@ export function checkRow(editor: Editor, { rowId, at, unit, restSeconds, reps }:
 
 export const uncheck = (editor: Editor, rowId: string): Editor => ({
   ...editor,
-  draft: uncheckRow(editor.draft, rowId),
+  draft: patchRow(editor.draft, rowId, { completedAt: null }),
   cursor: rowId,
   rest: null,
 });
@@ -108,11 +107,4 @@ export function addBlocks(editor: Editor, blocks: Block[]): Editor {
   const isMovingOn = draft.blocks.every((block) => !block.rows.every(isOpen));
   const cursor = isMovingOn ? (added[0]?.rows[0]?.id ?? editor.cursor) : editor.cursor;
   return { ...editor, draft: insertBlocks(draft, draft.blocks.length, added), cursor };
-}
-
-/** An entry raises the record in any workout, and earns its set the flag only in a live one. */
-export function creditRecords(draft: Draft, entries: RecordEntry[]): Draft {
-  const flagged = draft.state === 'live' ? entries : [];
-  const withEntries = { ...draft, entries: [...draft.entries, ...entries] };
-  return flagged.reduce((next, entry) => patchRow(next, entry.setId, { isPr: true }), withEntries);
 }

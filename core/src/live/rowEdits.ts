@@ -1,6 +1,7 @@
-import { loggedSets } from './conversion';
+import type { Load } from '../prediction/situation';
+import type { RecordEntry } from '../records/record';
 import { editBlock, findRow, isOpen, patchRow } from './draft';
-import type { Block, Draft, Effort, Load, Row } from './draft';
+import type { Block, Draft, Effort, Row } from './draft';
 
 export const openRow = (id: string, filled: Partial<Row> = {}): Row => ({
   id,
@@ -25,11 +26,10 @@ export function nextRow(block: Block, id: string): Row {
 /** A new weight carries to the untouched rows below that held the same weight. */
 function carryLoad(draft: Draft, rowId: string, load: Load): Draft {
   const place = findRow(draft, rowId);
-  if (!place) return draft;
+  if (!place || load.kg === place.row.load?.kg) return draft;
   const from = place.block.rows.indexOf(place.row);
   const follows = (row: Row, index: number) =>
     index > from && isOpen(row) && row.filledBy !== 'lifter' && row.load?.kg === place.row.load?.kg;
-  if (load.kg === place.row.load?.kg) return draft;
   return editBlock(draft, place.block.id, (block) => ({
     ...block,
     rows: block.rows.map((row, index) => (follows(row, index) ? { ...row, load } : row)),
@@ -50,20 +50,10 @@ export const insertRows = (draft: Draft, blockId: string, index: number, rows: R
     rows: [...block.rows.slice(0, index), ...rows, ...block.rows.slice(index)],
   }));
 
-export function withdraw(draft: Draft, rowIds: string[]): Draft {
-  if (draft.state !== 'live') return draft;
-  const leaving = draft.blocks.flatMap(loggedSets).filter((set) => rowIds.includes(set.id));
-  const earlier = draft.withdrawn.filter((set) => !leaving.some(({ id }) => id === set.id));
-  return { ...draft, withdrawn: [...earlier, ...leaving.map((set) => ({ ...set, completedAt: null }))] };
-}
-
-export const uncheckRow = (draft: Draft, rowId: string): Draft =>
-  patchRow(withdraw(draft, [rowId]), rowId, { completedAt: null });
-
 export function removeRow(draft: Draft, rowId: string): Draft {
   const place = findRow(draft, rowId);
   if (!place) return draft;
-  return editBlock(withdraw(draft, [rowId]), place.block.id, (block) => ({
+  return editBlock(draft, place.block.id, (block) => ({
     ...block,
     rows: block.rows.filter((row) => row.id !== rowId),
   }));
@@ -82,3 +72,6 @@ export function addWarmUps(draft: Draft, blockId: string, warmUps: (Effort & { i
     return { ...block, rows: [...kept.slice(0, index), ...added, ...kept.slice(index)] };
   });
 }
+
+export const flagRecords = (draft: Draft, entries: RecordEntry[]): Draft =>
+  entries.reduce((flagged, entry) => patchRow(flagged, entry.setId, { isPr: true }), draft);

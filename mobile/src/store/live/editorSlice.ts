@@ -3,6 +3,7 @@ import { findRow, patchRow } from '@rackmates/core/live/draft';
 import type { Block, Draft, Effort, Row } from '@rackmates/core/live/draft';
 import * as editing from '@rackmates/core/live/editor';
 import type { Editor } from '@rackmates/core/live/editor';
+import { mergeSets, type SyncedSets } from '@rackmates/core/live/merging';
 import * as rows from '@rackmates/core/live/rowEdits';
 import { applyTyping, erase, nudge, pressKey, retype, type Typing } from '@rackmates/core/live/typing';
 import type { RecordEntry } from '@rackmates/core/records/record';
@@ -40,6 +41,11 @@ export const { reducer: editorReducer, actions: edits } = createSlice({
   reducers: {
     opened: (_state, action: PayloadAction<Draft>) => editing.openEditor(action.payload),
     closed: () => null,
+    workoutEndedElsewhere: (state, action: PayloadAction<string>) =>
+      state?.draft.id === action.payload ? null : state,
+    syncedSetsReceived: on((editor, synced: SyncedSets) =>
+      editing.withDraft(editor, mergeSets(editor.draft, synced)),
+    ),
     described: onDraft((draft, text: Partial<Pick<Draft, 'name' | 'note'>>) => ({ ...draft, ...text })),
 
     fieldOpened: onSettled<editing.FieldAddress>(editing.openField),
@@ -80,7 +86,7 @@ export const { reducer: editorReducer, actions: edits } = createSlice({
     ),
     recordsSet: on((editor, entries: RecordEntry[]) => ({
       ...editor,
-      draft: editing.creditRecords(editor.draft, entries),
+      draft: rows.flagRecords(editor.draft, entries),
     })),
 
     blocksAdded: onSettled(editing.addBlocks),

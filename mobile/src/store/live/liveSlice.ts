@@ -1,9 +1,8 @@
-import type { ExerciseSession } from '@rackmates/core/workouts/workout';
+import type { PastSessions } from '@rackmates/core/live/planning';
 import { combineReducers, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { editorReducer, edits } from './editorSlice';
 
-/** Past sessions by exercise id, newest first. */
-type PastSessions = Record<string, ExerciseSession[]>;
+export const { syncedSetsReceived, workoutEndedElsewhere } = edits;
 
 const past = createSlice({
   name: 'livePast',

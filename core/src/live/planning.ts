@@ -1,0 +1,83 @@
+import type { Exercise } from '../exercises/exercise';
+import { predictSet } from '../prediction/predictSet';
+import type { Situation } from '../prediction/situation';
+import { dayOf } from '../time/day';
+import type { Unit } from '../weights/units';
+import type { ExerciseSession, SetEntry, Workout } from '../workouts/workout';
+import { insertBlocks } from './blockEdits';
+import { blockFor, effortOf, fromWorkout, loggedSets } from './conversion';
+import { nameOf, type Block, type Draft, type Effort } from './draft';
+import { openRow } from './rowEdits';
+
+/** Past sessions by exercise id, newest first. */
+export type PastSessions = Record<string, ExerciseSession[]>;
+
+export interface Planner {
+  past: PastSessions;
+  unit: Unit;
+  newId: () => string;
+}
+
+export const emptyDraft = (id: string, startedAt: number): Draft => ({
+  id,
+  name: null,
+  note: '',
+  day: dayOf(startedAt),
+  startedAt,
+  endedAt: null,
+  state: 'live',
+  splitDayId: null,
+  imported: false,
+  blocks: [],
+});
+
+/** Going to failure is how a set turned out, where the other labels are how it is meant. */
+const rowLike = (set: SetEntry, id: string) =>
+  openRow(id, {
+    ...effortOf(set),
+    lastTime: effortOf(set),
+    label: set.label === 'failure' ? null : set.label,
+  });
+
+/** A new exercise arrives with last time's rows, or with one to fill in. */
+export function planBlock(exercise: Exercise, { past, unit, newId }: Planner): Block {
+  const rows = past[exercise.id]?.[0]?.sets.map((set) => rowLike(set, newId()));
+  const load = exercise.loadType === 'bodyweight' ? { kg: 0, typedIn: unit } : null;
+  return blockFor(exercise, newId(), rows ?? [openRow(newId(), { load })]);
+}
+
+/** An exercise that was trained again since keeps the repeated workout's numbers, as a heavy day must after a light one. */
+function repeatBlock(block: Block, workoutId: string, { past, newId }: Planner): Block {
+  const latest = past[block.exerciseId]?.[0];
+  const rows = loggedSets(block).map((set, index) => {
+    const row = rowLike(set, newId());
+    if (latest?.workoutId === workoutId) return row;
+    const since = latest?.sets[index];
+    return { ...row, lastTime: since ? effortOf(since) : null, filledBy: 'plan' as const };
+  });
+  return { ...block, id: newId(), rows };
+}
+
+export function repeatWorkout(
+  draft: Draft,
+  source: Workout,
+  exerciseOf: (id: string) => Exercise,
+  planner: Planner,
+): Draft {
+  const original = fromWorkout(source, exerciseOf);
+  const namedItself = nameOf({ ...original, name: null }) === source.name;
+  const blocks = original.blocks.map((block) => repeatBlock(block, source.id, planner));
+  return insertBlocks({ ...draft, name: namedItself ? null : source.name }, 0, blocks);
+}
+
+/** An exercise that is in the workout twice is one session, so its earlier block counts as sets before this one. */
+export function situationOf(draft: Draft, block: Block, past: PastSessions, unit: Unit): Situation {
+  const soFar = draft.blocks.slice(0, draft.blocks.findIndex(({ id }) => id === block.id) + 1);
+  const today = soFar.filter(({ exerciseId }) => exerciseId === block.exerciseId).flatMap(loggedSets);
+  return { sessions: past[block.exerciseId] ?? [], today, unit };
+}
+
+export function guessNext(situation: Situation): Effort | null {
+  const predicted = predictSet(situation);
+  return predicted && { load: { kg: predicted.kg, typedIn: predicted.typedIn }, reps: predicted.reps };
+}

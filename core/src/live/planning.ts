@@ -6,7 +6,7 @@ import type { Unit } from '../weights/units';
 import type { ExerciseSession, SetEntry, Workout } from '../workouts/workout';
 import { insertBlocks } from './blockEdits';
 import { blockFor, effortOf, fromWorkout, loggedSets } from './conversion';
-import { nameOf, type Block, type Draft, type Effort } from './draft';
+import { nameOf, rowNumber, type Block, type Draft, type Effort, type Row } from './draft';
 import { openRow } from './rowEdits';
 
 /** Past sessions by exercise id, newest first. */
@@ -46,14 +46,26 @@ export function planBlock(exercise: Exercise, { past, unit, newId }: Planner): B
   return blockFor(exercise, newId(), rows ?? [openRow(newId(), { load })]);
 }
 
+/** Last time's set with this row's number: a warm-up for a warm-up, and a working set for a working set. */
+export function lastTimeAt(
+  rows: Pick<Row, 'label'>[],
+  index: number,
+  latest?: ExerciseSession,
+): Effort | null {
+  const isWarmUp = rows[index]?.label === 'warmup';
+  const set = latest?.sets.filter(({ label }) => (label === 'warmup') === isWarmUp)[
+    rowNumber(rows, index) - 1
+  ];
+  return set ? effortOf(set) : null;
+}
+
 /** An exercise that was trained again since keeps the repeated workout's numbers, as a heavy day must after a light one. */
 function repeatBlock(block: Block, workoutId: string, { past, newId }: Planner): Block {
   const latest = past[block.exerciseId]?.[0];
-  const rows = loggedSets(block).map((set, index) => {
+  const rows = loggedSets(block).map((set, index, sets): Row => {
     const row = rowLike(set, newId());
     if (latest?.workoutId === workoutId) return row;
-    const since = latest?.sets[index];
-    return { ...row, lastTime: since ? effortOf(since) : null, filledBy: 'plan' as const };
+    return { ...row, lastTime: lastTimeAt(sets, index, latest), filledBy: 'plan' };
   });
   return { ...block, id: newId(), rows };
 }

@@ -1,4 +1,6 @@
-import { entryWeight, fromKg, parseDecimal, toKg, type Unit } from '../weights/units';
+import { shownLoad } from '../prediction/situation';
+import { PLATE_STEP } from '../prediction/weightOdds';
+import { fromKg, parseDecimal, toKg, type Unit } from '../weights/units';
 import { MAX_REPS, MAX_WEIGHT_KG, MIN_REPS } from '../workouts/workout';
 import { findRow, isOpen, type Draft, type Row } from './draft';
 import { fillRow } from './rowEdits';
@@ -18,13 +20,13 @@ export interface Typing {
 
 export type Problem = 'missing' | 'outOfRange';
 
-const SHAPES: Record<Field, RegExp> = { load: /^\d{0,5}(\.\d{0,2})?$/, reps: /^\d{0,4}$/ };
-const LOAD_STEPS: Record<Unit, number> = { kg: 2.5, lb: 5 };
+/** Wider than any value that can stand, so that 8.5 reps gets its message and never turns into 85. */
+const NUMBER_SO_FAR = /^-?\d{0,5}(\.\d{0,2})?$/;
 
 export const maxLoad = (unit: Unit): number => Math.floor(fromKg(MAX_WEIGHT_KG, unit));
 
 export const stepOf = ({ field, unit }: Pick<Typing, 'field' | 'unit'>): number =>
-  field === 'load' ? LOAD_STEPS[unit] : 1;
+  field === 'load' ? PLATE_STEP[unit] : 1;
 
 /** Text that no number could start with is ignored, as a key that is not on the keypad would be. */
 export function retype(typing: Typing, typed: string): Typing {
@@ -32,13 +34,13 @@ export function retype(typing: Typing, typed: string): Typing {
     .replace(',', '.')
     .replace(/^0+(?=\d)/, '')
     .replace(/^\./, '0.');
-  return SHAPES[typing.field].test(text) ? { ...typing, text, refused: false } : typing;
+  return NUMBER_SO_FAR.test(text) ? { ...typing, text, refused: false } : typing;
 }
 
 export const pressKey = (typing: Typing, key: string): Typing => retype(typing, (typing.text ?? '') + key);
 
 function valueText(typing: Typing, { load, reps }: Row): string {
-  const held = typing.field === 'reps' ? reps : load && entryWeight(load.kg, load.typedIn, typing.unit);
+  const held = typing.field === 'reps' ? reps : load && shownLoad(load, typing.unit);
   return typing.text ?? String(held ?? '');
 }
 
@@ -54,11 +56,11 @@ export function nudge(typing: Typing, row: Row, direction: -1 | 1): Typing {
 export function problemOf(typing: Typing, row: Row): Problem | null {
   if (typing.text === null) return row[typing.field] === null ? 'missing' : null;
   const value = parseDecimal(typing.text);
-  if (value === null) return 'missing';
+  if (value === null) return typing.text === '' ? 'missing' : 'outOfRange';
   const fits =
     typing.field === 'load'
       ? toKg(value, typing.unit) <= MAX_WEIGHT_KG
-      : value >= MIN_REPS && value <= MAX_REPS;
+      : Number.isInteger(value) && value >= MIN_REPS && value <= MAX_REPS;
   return fits ? null : 'outOfRange';
 }
 

@@ -14,6 +14,10 @@ export const notificationCentre = createDevState('notifications', {
   notices: [] as (Notice & { at: number })[],
 });
 
+const openListeners = new Set<(path: string) => void>();
+
+export const openNotice = (path: string): void => openListeners.forEach((listener) => listener(path));
+
 function permission(): NotificationPermission {
   if (!switches.get().notifications) return 'denied';
   return notificationCentre.get().asked ? 'granted' : 'unasked';
@@ -40,4 +44,8 @@ export const browserNotifications: LocalNotifications = {
   schedule,
   show: (notice) => schedule(notice, Date.now()),
   cancel: async (id) => notificationCentre.change({ notices: without(id) }),
+  onOpened(listener) {
+    openListeners.add(listener);
+    return () => void openListeners.delete(listener);
+  },
 };

@@ -1,4 +1,5 @@
 import {
+  addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelScheduledNotificationAsync,
   dismissNotificationAsync,
@@ -40,9 +41,13 @@ function toPermission({ granted, canAskAgain }: NotificationPermissionsStatus): 
   return canAskAgain ? 'unasked' : 'denied';
 }
 
-async function post({ id, title, body }: Notice, trigger: NotificationTriggerInput) {
+async function post({ id, title, body, path }: Notice, trigger: NotificationTriggerInput) {
   await (prepared ??= prepare());
-  await scheduleNotificationAsync({ identifier: id, content: { title, body, sound: true }, trigger });
+  await scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: path ? { path } : {} },
+    trigger,
+  });
 }
 
 export const deviceNotifications: LocalNotifications = {
@@ -61,5 +66,12 @@ export const deviceNotifications: LocalNotifications = {
   show: (notice) => post(notice, { channelId: notice.channel }),
   async cancel(id) {
     await Promise.all([cancelScheduledNotificationAsync(id), dismissNotificationAsync(id)]);
+  },
+  onOpened(listener) {
+    const subscription = addNotificationResponseReceivedListener(({ notification }) => {
+      const path = notification.request.content.data?.path;
+      if (typeof path === 'string') listener(path);
+    });
+    return () => subscription.remove();
   },
 };

@@ -7,6 +7,8 @@ export interface Notice {
   channel: 'rest' | 'crew';
   title: string;
   body: string;
+  /** The screen that a tap on it opens. */
+  path?: string;
 }
 
 /** Notices appear only while the app is out of sight. In the foreground it speaks for itself. */
@@ -21,4 +23,5 @@ export interface LocalNotifications {
   show(notice: Notice): Promise<void>;
   /** Takes a notice back, whether it is still to come or already showing. */
   cancel(id: string): Promise<void>;
+  onOpened(listener: (path: string) => void): () => void;
 }

@@ -15,3 +15,11 @@ export const MAX_MESSAGE = 500;
 
 /** How long a new rivalry waits for its first join before it is cancelled. */
 export const WAIT_FOR_RIVALS = 48 * HOUR;
+
+export const OPEN_STATES: RivalryState[] = ['pending', 'active'];
+
+export const isOpen = ({ state }: { state: RivalryState }): boolean => OPEN_STATES.includes(state);
+
+/** When an open rivalry closes by itself: cancelled if still pending, and otherwise ended. */
+export const dueAt = (rivalry: { state: RivalryState; startAt: number; endAt: number }): number =>
+  rivalry.state === 'pending' ? rivalry.startAt : rivalry.endAt;

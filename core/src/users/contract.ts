@@ -87,5 +87,11 @@ export const userRoutes = defineRoutes({
     body: profileSchema.extend({ findableByContacts: z.boolean() }).partial(),
     reply: meSchema,
   },
+  export: {
+    method: 'GET',
+    url: '/me/export',
+    summary: 'Read everything that your account holds, keyed by section',
+    reply: z.record(z.string(), z.unknown()),
+  },
   remove: { method: 'DELETE', url: '/me', summary: 'Delete your account and all that it holds' },
 });

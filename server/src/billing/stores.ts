@@ -1,0 +1,4 @@
+// SEED
+export type Stores = Record<string, never>;
+
+export const connectStores = (_environment: NodeJS.ProcessEnv): Stores => ({});

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { SECOND } from '@rackmates/core/time/spans';
+import { connectStores } from './billing/stores';
+import { buildServer } from './buildServer';
+import { scheduleJobs } from './jobs';
+import { createSmtpMailer } from './mail/smtpMailer';
+import { migrateDatabase } from './migrations';
+import { readSettings, settingsSchema } from './settings';
+
+const SHUTDOWN_GRACE_MS = 20 * SECOND;
+
+async function runUntilSignalled() {
+  const { SMTP_URL, MAIL_FROM, ...settings } = readSettings(settingsSchema, process.env);
+  const server = await buildServer({
+    settings,
+    clock: Date,
+    mailer: createSmtpMailer(SMTP_URL, MAIL_FROM),
+    stores: connectStores(process.env),
+  });
+  await migrateDatabase(settings.DATABASE_URL);
+  const signalled = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await server.listen();
+  const stopJobs = scheduleJobs(server.jobs, server.context.log);
+
+  await signalled;
+  server.context.log.info('shutting down');
+  setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS).unref();
+  await stopJobs();
+  await server.close();
+}
+
+try {
+  await runUntilSignalled();
+} catch (error) {
+  console.error(`Rackmates cannot run. ${error instanceof Error ? error.message : String(error)}`);
+  process.exit(1);
+}

@@ -1,0 +1,5 @@
+// SEED
+import type { Context } from '../context';
+import type { Feature } from '../feature';
+
+export const mediaFeature = (_context: Context): Feature => ({});

@@ -1,0 +1,211 @@
+CREATE TYPE "public"."equipment" AS ENUM('barbell', 'dumbbell', 'cable', 'machine', 'smith', 'bodyweight', 'kettlebell', 'band', 'other');--> statement-breakpoint
+CREATE TYPE "public"."load_type" AS ENUM('weighted', 'bodyweight', 'assisted');--> statement-breakpoint
+CREATE TYPE "public"."muscle" AS ENUM('chest', 'back', 'shoulders', 'biceps', 'triceps', 'quads', 'hamstrings', 'glutes', 'calves', 'core', 'forearms');--> statement-breakpoint
+CREATE TYPE "public"."record_kind" AS ENUM('max_weight', 'est_1rm', 'max_reps');--> statement-breakpoint
+CREATE TYPE "public"."unit" AS ENUM('kg', 'lb');--> statement-breakpoint
+CREATE TYPE "public"."set_label" AS ENUM('warmup', 'drop', 'failure');--> statement-breakpoint
+CREATE TYPE "public"."workout_state" AS ENUM('live', 'finished', 'discarded');--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "exercise_settings" (
+	"user_id" uuid NOT NULL,
+	"exercise_id" text NOT NULL,
+	"note" text NOT NULL,
+	"rest_seconds" integer,
+	"stamp" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "exercise_settings_user_id_exercise_id_pk" PRIMARY KEY("user_id","exercise_id"),
+	CONSTRAINT "exercise_settings_note_length" CHECK (char_length("exercise_settings"."note") between 0 and 2000),
+	CONSTRAINT "exercise_settings_rest_range" CHECK ("exercise_settings"."rest_seconds" between 0 and 900)
+);
+--> statement-breakpoint
+CREATE TABLE "exercises" (
+	"owner_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"name" text NOT NULL,
+	"primary_muscle" "muscle" NOT NULL,
+	"secondary_muscles" "muscle"[] NOT NULL,
+	"equipment" "equipment" NOT NULL,
+	"load_type" "load_type" NOT NULL,
+	"history_only" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"deleted_at" timestamp with time zone,
+	"stamp" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "exercises_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
+	CONSTRAINT "exercises_name_length" CHECK (char_length("exercises"."name") between 1 and 40)
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "personal_records" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" "record_kind" NOT NULL,
+	"exercise_id" text NOT NULL,
+	"value_kg" numeric(18, 6),
+	"weight_kg" numeric(18, 6) NOT NULL,
+	"reps" integer NOT NULL,
+	"set_entry_id" uuid NOT NULL,
+	"workout_id" uuid NOT NULL,
+	"achieved_at" timestamp with time zone NOT NULL,
+	"stamp" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "personal_records_user_id_id_kind_pk" PRIMARY KEY("user_id","id","kind"),
+	CONSTRAINT "personal_records_reps_range" CHECK ("personal_records"."reps" between 1 and 100),
+	CONSTRAINT "personal_records_weight_range" CHECK ("personal_records"."weight_kg" between 0 and 1000)
+);
+--> statement-breakpoint
+CREATE TABLE "split_days" (
+	"user_id" uuid NOT NULL,
+	"split_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"name" text NOT NULL,
+	"weekday" integer NOT NULL,
+	"exercise_ids" text[] NOT NULL,
+	CONSTRAINT "split_days_user_id_split_id_weekday_pk" PRIMARY KEY("user_id","split_id","weekday"),
+	CONSTRAINT "split_days_name_length" CHECK (char_length("split_days"."name") between 1 and 40),
+	CONSTRAINT "split_days_weekday_range" CHECK ("split_days"."weekday" between 0 and 6)
+);
+--> statement-breakpoint
+CREATE TABLE "splits" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"weeks" integer NOT NULL,
+	"start_date" date,
+	"time_of_day" integer NOT NULL,
+	"calendar_device_id" uuid,
+	"deleted_at" timestamp with time zone,
+	"stamp" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "splits_user_id_id_pk" PRIMARY KEY("user_id","id"),
+	CONSTRAINT "splits_name_length" CHECK (char_length("splits"."name") between 1 and 40),
+	CONSTRAINT "splits_weeks_range" CHECK ("splits"."weeks" between 1 and 8)
+);
+--> statement-breakpoint
+CREATE TABLE "sync_receipts" (
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"applied_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sync_receipts_user_id_item_id_pk" PRIMARY KEY("user_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"email_hash" text NOT NULL,
+	"handle" text NOT NULL,
+	"display_name" text NOT NULL,
+	"unit" "unit" NOT NULL,
+	"body_weight_kg" numeric(18, 6),
+	"time_zone" text NOT NULL,
+	"findable_by_contacts" boolean DEFAULT true NOT NULL,
+	"preferences" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"xp" integer DEFAULT 0 NOT NULL,
+	"last_stamp" bigint DEFAULT 0 NOT NULL,
+	"premium_until" timestamp with time zone,
+	"suspended_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_email_hash_unique" UNIQUE("email_hash"),
+	CONSTRAINT "users_handle_unique" UNIQUE("handle"),
+	CONSTRAINT "users_handle_form" CHECK ("users"."handle" ~ '^[a-z0-9_]{3,20}$'),
+	CONSTRAINT "users_display_name_length" CHECK (char_length("users"."display_name") between 1 and 40),
+	CONSTRAINT "users_body_weight_range" CHECK ("users"."body_weight_kg" between 20 and 500),
+	CONSTRAINT "users_xp_not_negative" CHECK ("users"."xp" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_workouts" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"stamp" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "deleted_workouts_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "set_entries" (
+	"workout_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"exercise_id" text NOT NULL,
+	"block" integer NOT NULL,
+	"order" integer NOT NULL,
+	"superset" integer,
+	"reps" integer NOT NULL,
+	"weight_kg" numeric(18, 6) NOT NULL,
+	"assist_kg" numeric(18, 6),
+	"typed_in" "unit" NOT NULL,
+	"completed_at" timestamp with time zone,
+	"counted_at" timestamp with time zone,
+	"is_pr" boolean DEFAULT false NOT NULL,
+	"label" "set_label",
+	"rpe" double precision,
+	"note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "set_entries_workout_id_id_pk" PRIMARY KEY("workout_id","id"),
+	CONSTRAINT "set_entries_reps_range" CHECK ("set_entries"."reps" between 1 and 100),
+	CONSTRAINT "set_entries_weight_range" CHECK ("set_entries"."weight_kg" between 0 and 1000),
+	CONSTRAINT "set_entries_assist_range" CHECK ("set_entries"."assist_kg" between 0 and 1000),
+	CONSTRAINT "set_entries_assisted_has_no_weight" CHECK ("set_entries"."assist_kg" is null or "set_entries"."weight_kg" = 0),
+	CONSTRAINT "set_entries_rpe_range" CHECK ("set_entries"."rpe" between 0 and 10),
+	CONSTRAINT "set_entries_note_length" CHECK (char_length("set_entries"."note") between 0 and 2000)
+);
+--> statement-breakpoint
+CREATE TABLE "workouts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"day" date NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone,
+	"counted_started_at" timestamp with time zone NOT NULL,
+	"counted_ended_at" timestamp with time zone,
+	"state" "workout_state" NOT NULL,
+	"provisional" boolean DEFAULT false NOT NULL,
+	"split_day_id" uuid,
+	"imported" boolean DEFAULT false NOT NULL,
+	"volume_kg" numeric(18, 6) DEFAULT 0 NOT NULL,
+	"set_count" integer DEFAULT 0 NOT NULL,
+	"pr_count" integer DEFAULT 0 NOT NULL,
+	"xp_earned" integer DEFAULT 0 NOT NULL,
+	"stamp" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "workouts_name_length" CHECK (char_length("workouts"."name") between 0 and 80),
+	CONSTRAINT "workouts_note_length" CHECK (char_length("workouts"."note") between 0 and 2000),
+	CONSTRAINT "workouts_xp_when_earned" CHECK ("workouts"."xp_earned" = 0 or ("workouts"."xp_earned" > 0 and "workouts"."state" = 'finished' and not "workouts"."imported"))
+);
+--> statement-breakpoint
+ALTER TABLE "exercise_settings" ADD CONSTRAINT "exercise_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exercises" ADD CONSTRAINT "exercises_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "personal_records" ADD CONSTRAINT "personal_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "split_days" ADD CONSTRAINT "split_days_user_id_split_id_splits_user_id_id_fk" FOREIGN KEY ("user_id","split_id") REFERENCES "public"."splits"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "splits" ADD CONSTRAINT "splits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_receipts" ADD CONSTRAINT "sync_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deleted_workouts" ADD CONSTRAINT "deleted_workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "set_entries" ADD CONSTRAINT "set_entries_workout_id_workouts_id_fk" FOREIGN KEY ("workout_id") REFERENCES "public"."workouts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workouts" ADD CONSTRAINT "workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_by_email" ON "sessions" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "personal_records_by_stamp" ON "personal_records" USING btree ("user_id","stamp");--> statement-breakpoint
+CREATE INDEX "personal_records_by_workout" ON "personal_records" USING btree ("workout_id");--> statement-breakpoint
+CREATE INDEX "sync_receipts_by_age" ON "sync_receipts" USING btree ("applied_at");--> statement-breakpoint
+CREATE INDEX "deleted_workouts_by_stamp" ON "deleted_workouts" USING btree ("user_id","stamp");--> statement-breakpoint
+CREATE INDEX "workouts_by_stamp" ON "workouts" USING btree ("user_id","stamp");--> statement-breakpoint
+CREATE INDEX "workouts_history" ON "workouts" USING btree ("user_id","started_at","id") WHERE "workouts"."state" = 'finished';--> statement-breakpoint
+CREATE INDEX "workouts_by_counted_start" ON "workouts" USING btree ("user_id","counted_started_at","xp_earned");--> statement-breakpoint
+CREATE INDEX "workouts_live" ON "workouts" USING btree ("user_id") WHERE "workouts"."state" = 'live';

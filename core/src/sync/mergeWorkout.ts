@@ -61,3 +61,6 @@ export function mergeWorkout(
     sets: mergeSets(held.sets, change, hasEntry),
   };
 }
+
+export const workoutOf = (held: HeldWorkout): Workout | null =>
+  held === 'deleted' ? null : { id: held.id, ...headerOf(held), sets: held.sets };

@@ -1,0 +1,65 @@
+import { MINUTE } from '@rackmates/core/time/spans';
+import { addListener, isAnyOf } from '@reduxjs/toolkit';
+import type { Services } from '../../services/services';
+import { fileEndedWorkouts } from '../history/saveWorkout';
+import { autoFinish } from '../live/autoFinish';
+import { importsAdded } from '../queue/importsSlice';
+import { itemQueued, itemRemoved } from '../queue/queueSlice';
+import type { AppStore } from '../store';
+import { deliverNextMessage, deliverNextPost } from './deliver';
+import { exchangeWithServer } from './exchange';
+import { createLane } from './lane';
+import { pushImports } from './push';
+import { connectionChanged, syncRequested } from './syncSlice';
+
+/** Long enough for the screen to answer a tap before a request is built. */
+const SETTLE_MS = 250;
+const UPKEEP_EVERY_MS = MINUTE;
+
+/** Keeps a store and the server in step until the returned function is called. */
+export function startSync(store: AppStore, { online, foreground }: Services): () => void {
+  const { dispatch } = store;
+  // Each has its own request and backoff, so that neither an import nor a photo can hold up a set.
+  const lanes = [exchangeWithServer, pushImports, deliverNextPost, deliverNextMessage].map((step) =>
+    createLane(async () => online.current() && dispatch(step())),
+  );
+
+  function closeEndedWorkouts() {
+    void dispatch(autoFinish());
+    void dispatch(fileEndedWorkouts());
+  }
+
+  function catchUp() {
+    closeEndedWorkouts();
+    dispatch(syncRequested());
+  }
+
+  const upkeep = setInterval(() => {
+    const isTraining = Object.keys(store.getState().history.open).length > 0;
+    if (foreground.current() && !isTraining) catchUp();
+    else closeEndedWorkouts();
+  }, UPKEEP_EVERY_MS);
+
+  const subscriptions = [
+    dispatch(
+      addListener({
+        matcher: isAnyOf(itemQueued, itemRemoved, importsAdded, syncRequested),
+        effect: () => lanes.forEach((lane) => lane.wake(SETTLE_MS)),
+      }),
+    ),
+    online.subscribe((isOnline) => {
+      dispatch(connectionChanged(isOnline));
+      if (isOnline) catchUp();
+    }),
+    foreground.subscribe((isInFront) => isInFront && catchUp()),
+  ];
+
+  dispatch(connectionChanged(online.current()));
+  catchUp();
+
+  return () => {
+    clearInterval(upkeep);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    lanes.forEach((lane) => lane.stop());
+  };
+}

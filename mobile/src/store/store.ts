@@ -10,7 +10,7 @@ import type { Services } from '../services/services';
 import type { Disk } from '../storage/disk';
 import { accountSlice } from './account/accountSlice';
 import { historySlice } from './history/historySlice';
-import { liveSlice } from './live/liveSlice';
+import { liveReducer } from './live/liveSlice';
 import { importsSlice } from './queue/importsSlice';
 import { queueSlice } from './queue/queueSlice';
 import { recordsSlice } from './records/recordsSlice';
@@ -18,7 +18,7 @@ import { syncSlice } from './sync/syncSlice';
 
 const rootReducer = combineReducers({
   account: accountSlice.reducer,
-  live: liveSlice.reducer,
+  live: liveReducer,
   history: historySlice.reducer,
   records: recordsSlice.reducer,
   queue: queueSlice.reducer,

@@ -10,9 +10,10 @@ import { firstPosition, syncSlice } from './sync/syncSlice';
 /** What is read at launch, each part under a key of its own. None of it grows with the number of sets logged. */
 const launchParts = ({ account, live, history, records, queue, imports, sync }: RootState) => ({
   account,
-  live,
+  live: live.editor,
   open: history.open,
   index: history.index,
+  deletedIds: history.deletedIds,
   bests: records.bests,
   freshEntries: records.fresh,
   queue,
@@ -25,22 +26,33 @@ type LaunchParts = ReturnType<typeof launchParts>;
 export async function readLaunchState(disk: Disk, me: Me, isNew: boolean): Promise<Partial<RootState>> {
   const read = <Name extends keyof LaunchParts>(name: Name) =>
     disk.read(plainDocument<LaunchParts[Name]>(name));
-  const [account, live, open = {}, index = {}, bests = {}, fresh = [], queue, imports, position] =
-    await Promise.all([
-      read('account'),
-      read('live'),
-      read('open'),
-      read('index'),
-      read('bests'),
-      read('freshEntries'),
-      read('queue'),
-      read('imports'),
-      read('position'),
-    ]);
+  const [
+    account,
+    editor = null,
+    open = {},
+    index = {},
+    deletedIds = [],
+    bests = {},
+    fresh = [],
+    queue,
+    imports,
+    position,
+  ] = await Promise.all([
+    read('account'),
+    read('live'),
+    read('open'),
+    read('index'),
+    read('deletedIds'),
+    read('bests'),
+    read('freshEntries'),
+    read('queue'),
+    read('imports'),
+    read('position'),
+  ]);
   return {
     account: account ?? firstAccountState(me),
-    live,
-    history: { open, index, digests: {}, workouts: {} },
+    live: { editor, past: {} },
+    history: { open, index, deletedIds, digests: {}, workouts: {} },
     records: { bests, fresh, filed: null },
     // Any of these may have reached the server just before the app was killed.
     queue: queue?.map((item) => ({ ...item, sealed: true })),

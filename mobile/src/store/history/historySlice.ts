@@ -7,15 +7,17 @@ export interface HistoryState {
   /** Workouts that are in no chunk: the live one as last saved, and any that ended and wait to be filed. */
   open: Record<string, Workout>;
   index: HistoryIndex;
+  /** Kept so that importing a file again does not bring these back. */
+  deletedIds: string[];
   /** The chunks loaded so far, each newest first. The lists are frozen, which stops Immer from walking them. */
   digests: Record<Chunk, WorkoutDigest[]>;
   workouts: Record<Chunk, Workout[]>;
 }
 
-/** By id, each workout as it now stands, or null if it is gone. Only finished ones are kept. */
+/** By id, each workout as it now stands, or null if it is deleted. Only finished ones are kept. */
 export type Filing = Record<string, Workout | null>;
 
-const initialState: HistoryState = { open: {}, index: {}, digests: {}, workouts: {} };
+const initialState: HistoryState = { open: {}, index: {}, deletedIds: [], digests: {}, workouts: {} };
 
 function newestFirst(one: Workout, other: Workout) {
   if (one.day !== other.day) return one.day < other.day ? 1 : -1;
@@ -60,6 +62,8 @@ export const historySlice = createSlice({
         else delete state.index[chunk];
       }
       for (const id of Object.keys(state.open)) if (id in filing) delete state.open[id];
+      const deletedIds = Object.keys(filing).filter((id) => filing[id] === null);
+      if (deletedIds.length > 0) state.deletedIds = [...new Set([...state.deletedIds, ...deletedIds])];
     },
   },
 });

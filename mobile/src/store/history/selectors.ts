@@ -17,6 +17,8 @@ export type ExerciseUsage = Record<string, { workouts: number; lastAt: number }>
 
 export const selectIndex = (state: RootState) => state.history.index;
 
+export const selectDeletedWorkoutIds = (state: RootState) => state.history.deletedIds;
+
 export const selectLifetimeTotals = createSelector([selectIndex], (index): LifetimeTotals => {
   const summaries = Object.values(index);
   const totals = { ...totalsOf([]), xp: 0 };

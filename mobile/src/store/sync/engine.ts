@@ -2,7 +2,6 @@ import { MINUTE } from '@rackmates/core/time/spans';
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import type { Services } from '../../services/services';
 import { fileEndedWorkouts } from '../history/saveWorkout';
-import { autoFinish } from '../live/autoFinish';
 import { importsAdded } from '../queue/importsSlice';
 import { itemQueued, itemRemoved } from '../queue/queueSlice';
 import type { AppStore } from '../store';
@@ -14,7 +13,7 @@ import { connectionChanged, syncRequested } from './syncSlice';
 
 /** Long enough for the screen to answer a tap before a request is built. */
 const SETTLE_MS = 250;
-const UPKEEP_EVERY_MS = MINUTE;
+const POLL_EVERY_MS = MINUTE;
 
 /** Keeps a store and the server in step until the returned function is called. */
 export function startSync(store: AppStore, { online, foreground }: Services): () => void {
@@ -24,21 +23,15 @@ export function startSync(store: AppStore, { online, foreground }: Services): ()
     createLane(async () => online.current() && dispatch(step())),
   );
 
-  function closeEndedWorkouts() {
-    void dispatch(autoFinish());
-    void dispatch(fileEndedWorkouts());
-  }
-
   function catchUp() {
-    closeEndedWorkouts();
+    void dispatch(fileEndedWorkouts());
     dispatch(syncRequested());
   }
 
-  const upkeep = setInterval(() => {
-    const isTraining = Object.keys(store.getState().history.open).length > 0;
+  const polling = setInterval(() => {
+    const isTraining = store.getState().live.editor !== null;
     if (foreground.current() && !isTraining) catchUp();
-    else closeEndedWorkouts();
-  }, UPKEEP_EVERY_MS);
+  }, POLL_EVERY_MS);
 
   const subscriptions = [
     dispatch(
@@ -58,7 +51,7 @@ export function startSync(store: AppStore, { online, foreground }: Services): ()
   catchUp();
 
   return () => {
-    clearInterval(upkeep);
+    clearInterval(polling);
     subscriptions.forEach((unsubscribe) => unsubscribe());
     lanes.forEach((lane) => lane.stop());
   };

@@ -35,7 +35,7 @@ const updateLiveWorkout =
     if (changedSets.length === 0) return;
     const onlyHere = live.sets.filter(({ id }) => removedSetIds.includes(id));
     dispatch(openWorkoutSaved({ ...live, sets: [...sets, ...onlyHere] }));
-    dispatch(syncedSetsReceived({ workoutId: live.id, sets: changedSets }));
+    dispatch(syncedSetsReceived({ workoutId: live.id, sets: changedSets, removedSetIds: [] }));
   };
 
 /** A live workout stays with the phone that started it. Other phones show it once it is finished. */

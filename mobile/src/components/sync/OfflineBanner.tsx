@@ -1,0 +1,7 @@
+import { useIsOffline } from '../../hooks/data/sync';
+import { Notice } from '../ui';
+
+export function OfflineBanner() {
+  if (!useIsOffline()) return null;
+  return <Notice icon="cloud-offline" message="Offline. Showing what this phone last saw." />;
+}

@@ -1,5 +1,6 @@
 import { findNewRecords } from '@rackmates/core/records/detection';
 import { saveLoadedWorkout } from '../history/saveWorkout';
+import { syncedSetsReceived } from '../live/liveSlice';
 import type { AppThunk } from '../store';
 import { selectBests } from './selectors';
 
@@ -27,5 +28,7 @@ export const judgeWaitingSets =
         entries.some(({ setId }) => setId === set.id) ? { ...set, isPr: true } : set,
       );
       dispatch(saveLoadedWorkout({ workout: { ...workout, sets }, entries }));
+      const flagged = sets.filter((set) => set.isPr);
+      dispatch(syncedSetsReceived({ workoutId: workout.id, sets: flagged, removedSetIds: [] }));
     }
   };

@@ -1,0 +1,40 @@
+import { describeSync } from '../../components/sync/describeSync';
+import { RestoreBar } from '../../components/sync/RestoreBar';
+import { Button, Card, Column, Header, IconDisc, Row, Screen, Scroll, Text } from '../../components/ui';
+import { useSyncStatus } from '../../hooks/data/sync';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { syncRequested } from '../../store/sync/syncSlice';
+import { FailedList } from './FailedList';
+import { WaitingList } from './WaitingList';
+
+export function SyncStatusScreen() {
+  const dispatch = useAppDispatch();
+  const status = useSyncStatus();
+  const isBackingOff = useAppSelector(({ sync }) => sync.hasConnection && sync.server !== 'answering');
+  const { icon, color, title, detail } = describeSync(status);
+  return (
+    <Screen
+      header={<Header title="Sync" />}
+      footer={
+        isBackingOff && <Button icon="refresh" label="Try now" onPress={() => dispatch(syncRequested())} />
+      }
+    >
+      <Scroll>
+        <Card gap="md">
+          <Row role="status" gap="md">
+            <IconDisc icon={icon} color={color} ground="track" size={56} />
+            <Column grow gap="xs">
+              <Text variant="heading">{title}</Text>
+              <Text variant="secondary" color="muted">
+                {detail}
+              </Text>
+            </Column>
+          </Row>
+          {status.restoring && <RestoreBar {...status.restoring} />}
+        </Card>
+        <FailedList />
+        <WaitingList />
+      </Scroll>
+    </Screen>
+  );
+}

@@ -24,6 +24,8 @@ export interface Feature {
   jobs?: Job[];
   /** After the rows are written, with the user's row locked. Imported workouts are not announced. */
   onWorkoutChanged?: (change: WorkoutChanged, transaction: Transaction) => void | Promise<void>;
+  /** After one of the user's own exercises arrived, or changed its primary muscle. */
+  onExercisesChanged?: (user: User, transaction: Transaction) => void | Promise<void>;
   /** While the rows that will cascade with the workout can still be read. */
   beforeWorkoutDeleted?: (workoutId: string, transaction: Transaction) => void | Promise<void>;
   /** While the rows that will cascade with the user can still be read. */

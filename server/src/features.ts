@@ -12,6 +12,7 @@ import { pagesFeature } from './pages/feature';
 import { postsFeature } from './posts/feature';
 import { presenceFeature } from './presence/feature';
 import { rivalriesFeature } from './rivalries/feature';
+import { syncFeature } from './sync/feature';
 import { usersFeature } from './users/feature';
 
 const SELF_CONTAINED = [
@@ -32,5 +33,5 @@ const SELF_CONTAINED = [
 /** Sync and users come last, because they call the hooks of the others. */
 export function createFeatures(context: Context): Feature[] {
   const features = SELF_CONTAINED.map((create) => create(context));
-  return [...features, usersFeature(context, features)];
+  return [...features, syncFeature(context, features), usersFeature(context, features)];
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY } from '@rackmates/core/time/spans';
 import { and, eq, isNull, lt, notExists, sql } from 'drizzle-orm';
+import { isAnyOf } from '../db/bulk';
 import type { Database } from '../db/database';
 import { users, type User } from '../users/tables';
 import { sha256 } from './hashes';
@@ -40,7 +41,7 @@ export async function stillOpen(db: Database, tokenHashes: string[]): Promise<Se
     .select({ tokenHash: sessions.tokenHash })
     .from(sessions)
     .innerJoin(users, eq(users.email, sessions.email))
-    .where(and(sql`${sessions.tokenHash} = any(${sql.param(tokenHashes)})`, isNull(users.suspendedAt)));
+    .where(and(isAnyOf(sessions.tokenHash, tokenHashes), isNull(users.suspendedAt)));
   return new Set(rows.map((row) => row.tokenHash));
 }
 

@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { inTransaction, type Transaction } from '../db/transaction';
+import type { Feature } from '../feature';
+import { lockUser } from '../users/profiles';
+import { users, type User } from '../users/tables';
+
+export interface AccountWrite extends Transaction {
+  user: User;
+  now: number;
+  /** Those whose hooks hear of what changes. */
+  features: Feature[];
+  nextStamp: () => number;
+}
+
+export type WriteAccount = (userId: string, work: (write: AccountWrite) => Promise<void>) => Promise<void>;
+
+/**
+ * Every write to synced data goes through here. The user's row stays locked from the first stamp to the commit,
+ * so stamps become visible in order, and a pull cannot pass one that is still to commit.
+ */
+export const accountWriter =
+  (context: Context, features: Feature[]): WriteAccount =>
+  (userId, work) =>
+    inTransaction(context, async (transaction) => {
+      const user = await lockUser(transaction.tx, userId);
+      let { lastStamp } = user;
+      await work({ ...transaction, user, features, now: context.clock.now(), nextStamp: () => ++lastStamp });
+      if (lastStamp > user.lastStamp) {
+        await transaction.tx.update(users).set({ lastStamp }).where(eq(users.id, userId));
+      }
+    });

@@ -1,0 +1,50 @@
+import type { Workout } from '@rackmates/core/workouts/workout';
+import { eq, sql, sum } from 'drizzle-orm';
+import type { WorkoutChanged } from '../feature';
+import { users, type User } from '../users/tables';
+import { deleteWorkouts } from '../workouts/deleteWorkouts';
+import { workouts } from '../workouts/tables';
+import { writeWorkouts } from '../workouts/writeWorkouts';
+import type { AccountWrite } from './accountWrite';
+
+/** What has become of one workout. */
+export interface Outcome extends Omit<WorkoutChanged, 'user'> {
+  stamp: number;
+}
+
+const wasLoggedHere = (workout: Workout | null) => workout !== null && !workout.imported;
+const earnsXp = (workout: Workout | null) => wasLoggedHere(workout) && workout?.state === 'finished';
+
+/** A recount rather than a running sum, so that it cannot drift. */
+async function recountXp({ tx, user }: AccountWrite): Promise<User> {
+  const earned = tx
+    .select({ xp: sum(workouts.xpEarned) })
+    .from(workouts)
+    .where(eq(workouts.userId, user.id));
+  const [recounted = user] = await tx
+    .update(users)
+    .set({ xp: sql`coalesce(${earned}, 0)` })
+    .where(eq(users.id, user.id))
+    .returning();
+  return recounted;
+}
+
+/** Writes the workouts and the lifter's XP, and tells the other features. */
+export async function storeOutcomes(write: AccountWrite, outcomes: Outcome[]): Promise<void> {
+  const { tx, features, now } = write;
+  const deletions = outcomes.filter(({ after }) => after === null);
+  for (const { workoutId } of deletions.filter(({ before }) => before !== null)) {
+    for (const feature of features) await feature.beforeWorkoutDeleted?.(workoutId, write);
+  }
+  await deleteWorkouts(tx, write.user.id, deletions);
+  const kept = outcomes.flatMap(({ before, after, stamp }) => (after ? { before, after, stamp } : []));
+  await writeWorkouts(tx, write.user.id, kept, now);
+
+  const movesXp = outcomes.some(({ before, after }) => earnsXp(before) || earnsXp(after));
+  const user = movesXp ? await recountXp(write) : write.user;
+  for (const { workoutId, before, after } of outcomes) {
+    if (!wasLoggedHere(before) && !wasLoggedHere(after)) continue;
+    for (const feature of features)
+      await feature.onWorkoutChanged?.({ user, workoutId, before, after }, write);
+  }
+}

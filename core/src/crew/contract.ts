@@ -10,7 +10,7 @@ import { RELATIONS } from './friendship';
 
 export const MAX_CONTACTS_PER_MATCH = 2000;
 
-const userParams = z.object({ userId: z.uuid() });
+const userParams = z.object({ userId: z.uuid().toLowerCase() });
 const exerciseName = typedText(MAX_EXERCISE_NAME);
 const relation = z.enum(RELATIONS);
 
@@ -59,8 +59,15 @@ const cheerSchema = z.object({
 export type Cheer = z.infer<typeof cheerSchema>;
 
 const friendFiguresSchema = z.object({
-  friendsSince: z.number(),
-  week: z.object({ workouts: z.int(), volumeKg: z.number(), xp: z.int(), days: z.array(z.string()) }),
+  /** Null on the viewer's own card. */
+  friendsSince: z.number().nullable(),
+  week: z.object({
+    monday: z.string(),
+    workouts: z.int(),
+    volumeKg: z.number(),
+    xp: z.int(),
+    trainedDays: z.array(z.string()),
+  }),
   recentPrs: z.array(prSchema.extend({ id: z.string(), achievedAt: z.number() })),
 });
 export type FriendFigures = z.infer<typeof friendFiguresSchema>;

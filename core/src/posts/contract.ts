@@ -4,8 +4,8 @@ import { typedText } from '../api/text';
 import { lifterSchema } from '../users/contract';
 import { MAX_CAPTION, MAX_COMMENT } from './limits';
 
-export const captionSchema = typedText(MAX_CAPTION);
-export const commentBodySchema = typedText(MAX_COMMENT).min(1, 'Write a comment first');
+const captionSchema = typedText(MAX_CAPTION);
+const commentBodySchema = typedText(MAX_COMMENT).min(1, 'Write a comment first');
 
 const postParams = z.object({ postId: z.uuid() });
 

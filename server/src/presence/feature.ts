@@ -1,5 +1,24 @@
-// SEED
+import { crewRoutes } from '@rackmates/core/crew/contract';
+import { SECOND } from '@rackmates/core/time/spans';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
+import { announce, announceLapses, heartbeatRecorder } from './service';
+import { presence } from './tables';
 
-export const presenceFeature = (_context: Context): Feature => ({});
+export const presenceFeature = (context: Context): Feature => ({
+  routes(serve) {
+    const recordHeartbeat = heartbeatRecorder(context);
+    serve(crewRoutes.heartbeat, ({ user, body }) => recordHeartbeat(user.id, body));
+  },
+
+  jobs: [{ name: 'announce lapsed presence', everyMs: 10 * SECOND, run: () => announceLapses(context) }],
+
+  async onWorkoutChanged({ user, workoutId, after }, { tx, afterCommit }) {
+    if (after?.state === 'live') return;
+    const { rowCount } = await tx
+      .delete(presence)
+      .where(and(eq(presence.userId, user.id), eq(presence.workoutId, workoutId)));
+    if (rowCount) afterCommit(() => announce(context, user.id, null));
+  },
+});

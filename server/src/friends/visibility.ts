@@ -1,0 +1,53 @@
+import { and, eq, isNull, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import type { Database } from '../db/database';
+import { users } from '../users/tables';
+import { blocks, friendships } from './tables';
+
+/** A subquery of a lifter's friends, each with the time they became one. */
+export function friendsOf(db: Database, userId: string) {
+  const { requesterId, addresseeId, status, acceptedAt } = friendships;
+  const side = (mine: Column, theirs: Column) =>
+    db
+      .select({
+        id: sql<string>`${theirs}`.as('friend_id'),
+        since: sql`${acceptedAt}`.mapWith(acceptedAt).as('friends_since'),
+      })
+      .from(friendships)
+      .where(and(eq(mine, userId), eq(status, 'accepted')));
+  return side(requesterId, addresseeId).unionAll(side(addresseeId, requesterId)).as('friends');
+}
+
+export async function friendIds(db: Database, userId: string): Promise<string[]> {
+  const friends = friendsOf(db, userId);
+  const rows = await db.select({ id: friends.id }).from(friends);
+  return rows.map(({ id }) => id);
+}
+
+/** Holds when the person in this column is the viewer or a friend of theirs. */
+export function inCrewOf(db: Database, viewerId: string, person: Column): SQL {
+  const friends = friendsOf(db, viewerId);
+  return sql`${person} in (${db.select({ id: friends.id }).from(friends)} union all select ${viewerId}::uuid)`;
+}
+
+function blockedEitherWay(userId: string) {
+  const { blockerId, blockedId } = blocks;
+  const side = (mine: Column, theirs: Column) =>
+    new QueryBuilder({ casing: 'snake_case' })
+      .select({ id: sql<string>`${theirs}`.as('id') })
+      .from(blocks)
+      .where(eq(mine, userId));
+  return side(blockerId, blockedId).unionAll(side(blockedId, blockerId));
+}
+
+/** Holds unless the viewer has blocked the person in this column, or was blocked by them. */
+export const notBlocked = (viewerId: string, person: Column): SQL =>
+  notInArray(person, blockedEitherWay(viewerId));
+
+export async function blockedIds(db: Database, userId: string): Promise<string[]> {
+  const rows = await db.select().from(blockedEitherWay(userId).as('blocked'));
+  return rows.map(({ id }) => id);
+}
+
+/** Holds for the rows of `users` that the viewer may know of. */
+export const visibleTo = (viewerId: string) => and(isNull(users.suspendedAt), notBlocked(viewerId, users.id));

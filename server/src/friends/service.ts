@@ -78,9 +78,9 @@ export const block = (context: Context, user: User, blockedId: string): Promise<
       .insert(blocks)
       .values({ blockerId: user.id, blockedId, createdAt: context.clock.now() })
       .onConflictDoNothing();
-    await tx.delete(friendships).where(isBetween(user.id, blockedId));
-    // The other phone only learns that it should read again, as it would after a removal.
-    afterCommit(() => tellBoth(context, user.id, blockedId));
+    const [ended] = await tx.delete(friendships).where(isBetween(user.id, blockedId)).returning();
+    // To a friend it looks like a removal, and anyone else hears nothing.
+    afterCommit(() => (ended?.status === 'accepted' ? tellBoth : tell)(context, user.id, blockedId));
   });
 
 export async function unblock(context: Context, user: User, blockedId: string): Promise<void> {

@@ -1,6 +1,9 @@
 CREATE TYPE "public"."equipment" AS ENUM('barbell', 'dumbbell', 'cable', 'machine', 'smith', 'bodyweight', 'kettlebell', 'band', 'other');--> statement-breakpoint
 CREATE TYPE "public"."load_type" AS ENUM('weighted', 'bodyweight', 'assisted');--> statement-breakpoint
 CREATE TYPE "public"."muscle" AS ENUM('chest', 'back', 'shoulders', 'biceps', 'triceps', 'quads', 'hamstrings', 'glutes', 'calves', 'core', 'forearms');--> statement-breakpoint
+CREATE TYPE "public"."friendship_status" AS ENUM('pending', 'accepted', 'declined');--> statement-breakpoint
+CREATE TYPE "public"."report_kind" AS ENUM('post', 'comment', 'message', 'person');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('harassment', 'sexual', 'violence', 'spam', 'impersonation', 'other');--> statement-breakpoint
 CREATE TYPE "public"."record_kind" AS ENUM('max_weight', 'est_1rm', 'max_reps');--> statement-breakpoint
 CREATE TYPE "public"."unit" AS ENUM('kg', 'lb');--> statement-breakpoint
 CREATE TYPE "public"."set_label" AS ENUM('warmup', 'drop', 'failure');--> statement-breakpoint
@@ -22,6 +25,16 @@ CREATE TABLE "sign_in_codes" (
 	"code_hash" text NOT NULL,
 	"tries" integer NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cheers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"from_user_id" uuid NOT NULL,
+	"to_user_id" uuid NOT NULL,
+	"workout_id" uuid NOT NULL,
+	"emoji" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "cheers_for_someone_else" CHECK ("cheers"."from_user_id" <> "cheers"."to_user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "exercise_settings" (
@@ -49,6 +62,83 @@ CREATE TABLE "exercises" (
 	"stamp" bigint DEFAULT 0 NOT NULL,
 	CONSTRAINT "exercises_owner_id_id_pk" PRIMARY KEY("owner_id","id"),
 	CONSTRAINT "exercises_name_length" CHECK (char_length("exercises"."name") between 1 and 40)
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
+	CONSTRAINT "blocks_of_two_people" CHECK ("blocks"."blocker_id" <> "blocks"."blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "friendships" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"requester_id" uuid NOT NULL,
+	"addressee_id" uuid NOT NULL,
+	"status" "friendship_status" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"accepted_at" timestamp with time zone,
+	CONSTRAINT "friendships_of_two_people" CHECK ("friendships"."requester_id" <> "friendships"."addressee_id"),
+	CONSTRAINT "friendships_dated_when_accepted" CHECK (("friendships"."status" = 'accepted') = ("friendships"."accepted_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"aspect" double precision NOT NULL,
+	"held_until" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "reports_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"reporter_id" uuid NOT NULL,
+	"kind" "report_kind" NOT NULL,
+	"target_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"reason" "report_reason" NOT NULL,
+	"words" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone,
+	CONSTRAINT "reports_once_each" UNIQUE("reporter_id","kind","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "comments_body_length" CHECK (char_length("comments"."body") between 1 and 300)
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "likes_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "posts_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"workout_id" uuid NOT NULL,
+	"image_key" uuid NOT NULL,
+	"caption" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "posts_position_unique" UNIQUE("position"),
+	CONSTRAINT "posts_image_key_unique" UNIQUE("image_key"),
+	CONSTRAINT "posts_caption_length" CHECK (char_length("posts"."caption") between 0 and 200)
+);
+--> statement-breakpoint
+CREATE TABLE "presence" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"workout_id" uuid NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"doing" jsonb NOT NULL,
+	"seen_at" timestamp with time zone NOT NULL,
+	"announced" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "socket_io_attachments" (
@@ -191,8 +281,25 @@ CREATE TABLE "workouts" (
 	CONSTRAINT "workouts_xp_when_earned" CHECK ("workouts"."xp_earned" = 0 or ("workouts"."xp_earned" > 0 and "workouts"."state" = 'finished' and not "workouts"."imported"))
 );
 --> statement-breakpoint
+ALTER TABLE "cheers" ADD CONSTRAINT "cheers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cheers" ADD CONSTRAINT "cheers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercise_settings" ADD CONSTRAINT "exercise_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercises" ADD CONSTRAINT "exercises_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_workout_id_workouts_id_fk" FOREIGN KEY ("workout_id") REFERENCES "public"."workouts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_image_key_photos_key_fk" FOREIGN KEY ("image_key") REFERENCES "public"."photos"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence" ADD CONSTRAINT "presence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "personal_records" ADD CONSTRAINT "personal_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "split_days" ADD CONSTRAINT "split_days_user_id_split_id_splits_user_id_id_fk" FOREIGN KEY ("user_id","split_id") REFERENCES "public"."splits"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "splits" ADD CONSTRAINT "splits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -201,6 +308,19 @@ ALTER TABLE "deleted_workouts" ADD CONSTRAINT "deleted_workouts_user_id_users_id
 ALTER TABLE "set_entries" ADD CONSTRAINT "set_entries_workout_id_workouts_id_fk" FOREIGN KEY ("workout_id") REFERENCES "public"."workouts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workouts" ADD CONSTRAINT "workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_email" ON "sessions" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "cheers_by_workout" ON "cheers" USING btree ("to_user_id","workout_id");--> statement-breakpoint
+CREATE INDEX "cheers_by_sender" ON "cheers" USING btree ("from_user_id","created_at");--> statement-breakpoint
+CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "friendships_one_per_pair" ON "friendships" USING btree (least("requester_id", "addressee_id"),greatest("requester_id", "addressee_id"));--> statement-breakpoint
+CREATE INDEX "friendships_by_requester" ON "friendships" USING btree ("requester_id","status","addressee_id");--> statement-breakpoint
+CREATE INDEX "friendships_by_addressee" ON "friendships" USING btree ("addressee_id","status","requester_id");--> statement-breakpoint
+CREATE INDEX "photos_by_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "reports_by_author" ON "reports" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "comments_by_post" ON "comments" USING btree ("post_id","created_at");--> statement-breakpoint
+CREATE INDEX "comments_by_user" ON "comments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "likes_by_user" ON "likes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "posts_by_author" ON "posts" USING btree ("user_id","position");--> statement-breakpoint
+CREATE INDEX "posts_by_workout" ON "posts" USING btree ("workout_id");--> statement-breakpoint
 CREATE INDEX "personal_records_by_stamp" ON "personal_records" USING btree ("user_id","stamp");--> statement-breakpoint
 CREATE INDEX "personal_records_by_workout" ON "personal_records" USING btree ("workout_id");--> statement-breakpoint
 CREATE INDEX "sync_receipts_by_age" ON "sync_receipts" USING btree ("applied_at");--> statement-breakpoint

@@ -9,12 +9,15 @@ export type Switches = Record<Permission, boolean> & {
   socket: boolean;
   /** Off makes every write to the device's storage fail, as a full phone would. */
   storage: boolean;
+  /** Off is a locked phone, or another app in front. */
+  awake: boolean;
 };
 
 export const switches = createDevState<Switches>('switches', {
   network: true,
   socket: true,
   storage: true,
+  awake: true,
   camera: true,
   contacts: true,
   calendar: true,

@@ -1,5 +1,6 @@
 import type { Refusal } from '@rackmates/core/api/contract';
 import { isAxiosError } from 'axios';
+import { StorageError } from '../storage/StorageError';
 
 const UNREACHABLE: Refusal = {
   code: 'unreachable',
@@ -27,4 +28,5 @@ export function toApiError(cause: unknown): ApiError {
 }
 
 /** Any failure, in a lifter's words. */
-export const reasonFor = (error: unknown): string => (error instanceof ApiError ? error : UNEXPECTED).message;
+export const reasonFor = (error: unknown): string =>
+  (error instanceof ApiError || error instanceof StorageError ? error : UNEXPECTED).message;

@@ -7,14 +7,7 @@ import { progressScreens, type ProgressParams } from './areas/progress';
 import { syncScreens, type SyncParams } from './areas/sync';
 import { transferScreens, type TransferParams } from './areas/transfer';
 import { workoutScreens, type WorkoutParams } from './areas/workout';
-
-export type TabParams = {
-  Log: undefined;
-  Crew: undefined;
-  Compete: { segment?: 'board' | 'rivalries' } | undefined;
-  Progress: undefined;
-  Profile: undefined;
-};
+import type { TabParams } from './tabParams';
 
 export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & WorkoutParams &
   ExercisesParams &

@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from 'axios';
-import type { Billing } from './billing/billing';
+import type { BillingSource } from './billing/billing';
 import type { PhoneCalendar } from './calendar/calendar';
 import type { Contacts } from './contacts/contacts';
 import type { DatePicker } from './datePicker/datePicker';
@@ -32,7 +32,7 @@ export interface Services {
   restSound: RestSound;
   keepAwake: KeepAwake;
   push: PushSource;
-  billing: Billing;
+  billing: BillingSource;
   calendar: PhoneCalendar;
   contacts: Contacts;
   photos: Photos;

@@ -1,0 +1,3 @@
+const { withLazyModules } = require('@rackmates/mobile/metroLazyModules.cjs');
+
+module.exports = withLazyModules(__dirname);

@@ -1,0 +1,3 @@
+const { withLazyModules } = require('./metroLazyModules.cjs');
+
+module.exports = withLazyModules(__dirname);

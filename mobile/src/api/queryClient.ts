@@ -1,0 +1,23 @@
+import { DAY, SECOND } from '@rackmates/core/time/spans';
+import { QueryClient } from '@tanstack/react-query';
+import { ApiError } from './ApiError';
+
+/** How long a server read is kept for offline use. */
+export const CACHE_LIFE = 14 * DAY;
+const RETRIES = 2;
+
+const isRefused = (error: unknown) =>
+  error instanceof ApiError && error.status !== null && error.status < 500;
+
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: CACHE_LIFE,
+        staleTime: 5 * SECOND,
+        retry: (failures, error) => failures < RETRIES && !isRefused(error),
+      },
+      // Writes that can wait go through the sync queue. The rest fail at once offline, and say so.
+      mutations: { networkMode: 'always' },
+    },
+  });

@@ -1,0 +1,40 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { Provider } from 'react-redux';
+import { CACHE_LIFE } from '../api/queryClient';
+import { CheerBanner } from '../components/crew/CheerBanner';
+import { RealtimeProvider } from '../components/crew/RealtimeProvider';
+import { ApiContext } from '../hooks/useApi';
+import { linking, MainStack } from '../navigation/MainStack';
+import { NavigationRoot } from '../navigation/NavigationRoot';
+import type { OpenSession } from './sessionKeeper';
+import { AccountUpkeep, WorkoutUpkeep } from './Upkeep';
+
+export function SignedIn({ session: { api, store, queryClient, persister } }: { session: OpenSession }) {
+  return (
+    <ApiContext value={api}>
+      <Provider store={store}>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={{
+            persister,
+            maxAge: CACHE_LIFE,
+            // Replies can change shape between releases, and the server has them all.
+            buster: Constants.expoConfig?.version,
+            // By default a read whose last refresh failed is dropped, just when it is needed offline.
+            dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+          }}
+        >
+          <RealtimeProvider>
+            <NavigationRoot linking={linking}>
+              <MainStack />
+              <CheerBanner />
+              <WorkoutUpkeep />
+              <AccountUpkeep />
+            </NavigationRoot>
+          </RealtimeProvider>
+        </PersistQueryClientProvider>
+      </Provider>
+    </ApiContext>
+  );
+}

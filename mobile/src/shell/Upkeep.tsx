@@ -1,0 +1,22 @@
+import { useCompeteUpdates } from '../hooks/compete/useCompeteUpdates';
+import { useCrewUpdates } from '../hooks/crew/useCrewUpdates';
+import { usePurchaseUpdates } from '../hooks/premium/usePurchaseUpdates';
+import { useTimeZoneUpkeep } from '../hooks/query/me';
+import { useCalendarUpkeep } from '../hooks/splits/useCalendarUpkeep';
+import { useWorkoutUpkeep } from '../hooks/workout/useWorkoutUpkeep';
+
+/** Apart from the rest, because it runs again on every checked set. */
+export function WorkoutUpkeep() {
+  useWorkoutUpkeep();
+  return null;
+}
+
+/** Work that goes on whichever screen is open. */
+export function AccountUpkeep() {
+  useTimeZoneUpkeep();
+  useCrewUpdates();
+  useCompeteUpdates();
+  usePurchaseUpdates();
+  useCalendarUpkeep();
+  return null;
+}

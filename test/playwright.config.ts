@@ -5,6 +5,7 @@ import { launchOptions, phone } from './support/chromium';
 process.env.TZ = phone.timezoneId;
 
 export default defineConfig({
+  tsconfig: './tsconfig.json',
   globalSetup: './support/webApp.ts',
   outputDir: './test-results',
   fullyParallel: true,

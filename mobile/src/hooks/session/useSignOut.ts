@@ -6,18 +6,17 @@ import { useSession } from './useSession';
 /** Asks, warning of any work that has not reached the server, and then signs out. */
 export function useSignOut(): () => Promise<void> {
   const { signOut } = useSession();
-  const { unsent, failed } = useSyncStatus();
+  const { unsent } = useSyncStatus();
   const dialog = useDialog();
-  const waiting = unsent + failed;
   return async () => {
     const confirmed = await dialog.confirm({
-      title: waiting > 0 ? `Sign out with ${formatCount(waiting, 'unsent change')}?` : 'Sign out?',
+      title: unsent > 0 ? `Sign out with ${formatCount(unsent, 'unsent change')}?` : 'Sign out?',
       message:
-        waiting > 0
+        unsent > 0
           ? 'Unsent work stays on this phone, and is sent the next time you sign in here.'
           : 'Your training is backed up. Sign in again any time to get it back.',
       confirmLabel: 'Sign out',
-      destructive: waiting > 0,
+      destructive: unsent > 0,
     });
     if (confirmed) await signOut();
   };

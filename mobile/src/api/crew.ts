@@ -6,6 +6,7 @@ import {
   type Person,
 } from '@rackmates/core/crew/contract';
 import type { ApiClient } from './client';
+import { unlessGone } from './unlessGone';
 
 export const fetchCrew = (api: ApiClient) => api.call(crewRoutes.crew);
 
@@ -22,7 +23,7 @@ export async function matchContacts(api: ApiClient, allHashes: string[]): Promis
 }
 
 export const fetchLifter = (api: ApiClient, userId: string) =>
-  api.call(crewRoutes.lifter, { params: { userId } });
+  unlessGone(api.call(crewRoutes.lifter, { params: { userId } }));
 
 export const befriend = (api: ApiClient, userId: string) =>
   api.call(crewRoutes.befriend, { params: { userId } });

@@ -2,6 +2,7 @@ import type { RouteInput, RouteReply } from '@rackmates/core/api/contract';
 import { postRoutes } from '@rackmates/core/posts/contract';
 import { MINUTE } from '@rackmates/core/time/spans';
 import type { ApiClient } from './client';
+import { unlessGone } from './unlessGone';
 
 /** A gym's signal can need far longer for a photo than for any other request. */
 const UPLOAD_TIMEOUT = 2 * MINUTE;
@@ -28,7 +29,7 @@ export const fetchFeed = (api: ApiClient, before?: number) =>
   api.call(postRoutes.feed, { query: { before } });
 
 export const fetchPost = (api: ApiClient, postId: string) =>
-  api.call(postRoutes.detail, { params: { postId } });
+  unlessGone(api.call(postRoutes.detail, { params: { postId } }));
 
 export const deletePost = (api: ApiClient, postId: string) =>
   api.call(postRoutes.remove, { params: { postId } });

@@ -1,3 +1,3 @@
-export function useCrewBadge(): number {
-  return 0; // SEED
-}
+import { useRequestCount } from '../query/crew';
+
+export const useCrewBadge = (): number => useRequestCount().data ?? 0;

@@ -1,3 +1,83 @@
+import type { Post } from '@rackmates/core/posts/contract';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { Header, IconButton, pageContent, Screen } from '../../components/ui';
+import { useCrew } from '../../hooks/query/crew';
+import { useFeed, usePostCache } from '../../hooks/query/posts';
+import { useServices } from '../../hooks/useServices';
+import { palette, space, themedStyles } from '../../theme';
+import { CrewTop } from './CrewTop';
+import { FeedEnd } from './feed/FeedEnd';
+import { PostCard } from './feed/PostCard';
+
+const renderPost = ({ item }: { item: Post }) => (
+  <View style={styles.post}>
+    <PostCard post={item} />
+  </View>
+);
+
 export function CrewScreen() {
-  return null; // SEED
+  const navigation = useNavigation();
+  const { online } = useServices();
+  const crew = useCrew();
+  const feed = useFeed();
+  const posts = usePostCache();
+  const [refreshing, setRefreshing] = useState(false);
+  const list = useRef<FlashListRef<Post>>(null);
+  useScrollToTop(list);
+
+  function refresh() {
+    if (!online.current()) return;
+    setRefreshing(true);
+    void Promise.all([crew.refetch(), posts.restartFeed()]).finally(() => setRefreshing(false));
+  }
+
+  function loadMore() {
+    if (feed.hasNextPage && !feed.isFetchingNextPage) void feed.fetchNextPage();
+  }
+
+  const actions = (
+    <>
+      <IconButton label="Your crew" icon="people-outline" onPress={() => navigation.navigate('Friends')} />
+      <IconButton
+        label="Add friends"
+        icon="person-add-outline"
+        badge={crew.data?.incoming.length}
+        onPress={() => navigation.navigate('AddFriends')}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<Header title="Crew" wayOut="none" actions={actions} />}>
+      <FlashList
+        ref={list}
+        data={feed.data}
+        keyExtractor={(post) => post.id}
+        renderItem={renderPost}
+        contentContainerStyle={pageContent}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<CrewTop crew={crew} hasFeed={feed.data !== undefined} />}
+        ListFooterComponent={
+          <FeedEnd feed={feed} hasFriends={Boolean(crew.data?.friends.length)} onRetry={refresh} />
+        }
+        onEndReached={loadMore}
+        onEndReachedThreshold={2}
+        refreshControl={
+          <RefreshControl
+            refreshing={refreshing}
+            onRefresh={refresh}
+            tintColor={palette.muted}
+            colors={[palette.action]}
+          />
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = themedStyles(() => ({
+  post: { paddingBottom: space.md },
+}));

@@ -1,0 +1,38 @@
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import { Column, Notice, Skeleton } from '../../components/ui';
+import { useQueuedPosts } from '../../hooks/data/queue';
+import type { useCrew } from '../../hooks/query/crew';
+import { space, themedStyles } from '../../theme';
+import { PendingPost } from './feed/PendingPost';
+import { Invitation } from './Invitation';
+import { PeopleSection } from './people/PeopleSection';
+import { TrainingNow } from './training/TrainingNow';
+
+const REQUESTS_SHOWN = 2;
+
+/** All that stands above the feed. Without a feed, the feed's own state speaks for the whole screen. */
+export function CrewTop({ crew, hasFeed }: { crew: ReturnType<typeof useCrew>; hasFeed: boolean }) {
+  const { data } = crew;
+  const queued = useQueuedPosts();
+  return (
+    <Column gap="md" style={styles.top}>
+      <OfflineBanner />
+      {data && <PeopleSection title="Requests" people={data.incoming} most={REQUESTS_SHOWN} crew={data} />}
+      {data &&
+        (data.friends.length > 0 ? <TrainingNow crew={data} readAt={crew.dataUpdatedAt} /> : <Invitation />)}
+      {crew.isLoading && <Skeleton count={1} height={168} />}
+      {crew.isLoadingError && hasFeed && (
+        <Notice
+          kind="error"
+          message="Couldn’t load who is training."
+          action={{ label: 'Retry', onPress: crew.refetch }}
+        />
+      )}
+      {queued.map((post) => <PendingPost key={post.id} post={post} />).reverse()}
+    </Column>
+  );
+}
+
+const styles = themedStyles(() => ({
+  top: { paddingBottom: space.md },
+}));

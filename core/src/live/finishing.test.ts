@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { aBlock, aDraft, START } from '../../test/liveBuilders';
 import { HOUR, MINUTE } from '../time/spans';
 import { nameOf } from './draft';
-import { openEditor } from './editor';
 import { countTypedOpenRows, finishDraft } from './finishing';
+import { fillRow } from './rowEdits';
 
 const draft = aDraft(
   aBlock('a', [{ completedAt: START + 50 * MINUTE }, 60]),
@@ -21,10 +21,9 @@ test('Finish drops unchecked rows, and the workout is named after what was done'
 });
 
 test('Finish asks first only when the lifter typed into an unchecked row', () => {
-  const editor = openEditor(draft);
-  expect(countTypedOpenRows(editor)).toBe(0);
-  expect(countTypedOpenRows({ ...editor, typing: { rowId: 'a2', text: '6' } })).toBe(1);
-  expect(countTypedOpenRows(openEditor(aDraft(aBlock('a', [{ filledBy: 'lifter' }]))))).toBe(1);
+  expect(countTypedOpenRows(draft)).toBe(0);
+  expect(countTypedOpenRows(fillRow(draft, 'a1', { reps: 6 }))).toBe(0);
+  expect(countTypedOpenRows(fillRow(draft, 'a2', { reps: 6 }))).toBe(1);
 });
 
 test('at 4 hours a workout is finished at its last completed set, or discarded if it has none', () => {

@@ -1,16 +1,12 @@
 import { forgottenEnding, isForgotten } from '../workouts/forgotten';
 import { dropOpenRows } from './blockEdits';
 import { isOpen, rowsOf, type Draft } from './draft';
-import type { Editor } from './editor';
 
 export const hasLoggedSet = (draft: Draft): boolean => !rowsOf(draft).every(isOpen);
 
 /** Finish drops unchecked rows, and asks first only about these. */
-export function countTypedOpenRows({ draft, typing }: Editor): number {
-  const typedInto = typing?.text ? typing.rowId : null;
-  return rowsOf(draft).filter((row) => isOpen(row) && (row.filledBy === 'lifter' || row.id === typedInto))
-    .length;
-}
+export const countTypedOpenRows = (draft: Draft): number =>
+  rowsOf(draft).filter((row) => isOpen(row) && row.filledBy === 'lifter').length;
 
 export function finishDraft(draft: Draft, now: number): Draft {
   const kept = dropOpenRows(draft);

@@ -1,6 +1,4 @@
 import type { Exercise } from '../exercises/exercise';
-import { predictSet } from '../prediction/predictSet';
-import type { Situation } from '../prediction/situation';
 import { dayOf } from '../time/day';
 import type { Unit } from '../weights/units';
 import type { ExerciseSession, SetEntry, Workout } from '../workouts/workout';
@@ -80,16 +78,4 @@ export function repeatWorkout(
   const namedItself = nameOf({ ...original, name: null }) === source.name;
   const blocks = original.blocks.map((block) => repeatBlock(block, source.id, planner));
   return insertBlocks({ ...draft, name: namedItself ? null : source.name }, 0, blocks);
-}
-
-/** An exercise that is in the workout twice is one session, so its earlier block counts as sets before this one. */
-export function situationOf(draft: Draft, block: Block, past: PastSessions, unit: Unit): Situation {
-  const soFar = draft.blocks.slice(0, draft.blocks.findIndex(({ id }) => id === block.id) + 1);
-  const today = soFar.filter(({ exerciseId }) => exerciseId === block.exerciseId).flatMap(loggedSets);
-  return { sessions: past[block.exerciseId] ?? [], today, unit };
-}
-
-export function guessNext(situation: Situation): Effort | null {
-  const predicted = predictSet(situation);
-  return predicted && { load: { kg: predicted.kg, typedIn: predicted.typedIn }, reps: predicted.reps };
 }

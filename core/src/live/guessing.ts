@@ -1,0 +1,28 @@
+import { predictSet } from '../prediction/predictSet';
+import type { Situation } from '../prediction/situation';
+import type { Unit } from '../weights/units';
+import { loggedSets } from './conversion';
+import { isOpen, type Block, type Draft, type Effort } from './draft';
+import type { PastSessions } from './planning';
+
+/** An exercise that is in the workout twice is one session, so its earlier block counts as sets before this one. */
+export function situationOf(draft: Draft, block: Block, past: PastSessions, unit: Unit): Situation {
+  const soFar = draft.blocks.slice(0, draft.blocks.findIndex(({ id }) => id === block.id) + 1);
+  const today = soFar.filter(({ exerciseId }) => exerciseId === block.exerciseId).flatMap(loggedSets);
+  return { sessions: past[block.exerciseId] ?? [], today, unit };
+}
+
+export function guessNext(situation: Situation): Effort | null {
+  const predicted = predictSet(situation);
+  return predicted && { load: { kg: predicted.kg, typedIn: predicted.typedIn }, reps: predicted.reps };
+}
+
+/** The prediction for a block's next row, if that row holds only a guess and the prediction is another. */
+export function freshGuess(draft: Draft, block: Block, past: PastSessions, unit: Unit) {
+  const row = block.rows.find(isOpen);
+  if (row?.filledBy !== 'guess' || !(block.exerciseId in past)) return null;
+  const guess = guessNext(situationOf(draft, block, past, unit));
+  return guess && (guess.load.kg !== row.load?.kg || guess.reps !== row.reps)
+    ? { rowId: row.id, ...guess }
+    : null;
+}

@@ -3,7 +3,6 @@ import type { SplitDay } from './split';
 export type DayTemplate = Pick<SplitDay, 'name' | 'exerciseIds'>;
 
 export interface Starter {
-  id: string;
   name: string;
   daysPerWeek: number;
   /** Repeated in order for as many days as the lifter trains. */
@@ -14,7 +13,6 @@ const day = (name: string, ...exerciseIds: string[]): DayTemplate => ({ name, ex
 
 export const STARTERS: Starter[] = [
   {
-    id: 'push-pull-legs',
     name: 'Push Pull Legs',
     daysPerWeek: 3,
     rotation: [
@@ -31,7 +29,6 @@ export const STARTERS: Starter[] = [
     ],
   },
   {
-    id: 'upper-lower',
     name: 'Upper Lower',
     daysPerWeek: 4,
     rotation: [
@@ -42,7 +39,6 @@ export const STARTERS: Starter[] = [
     ],
   },
   {
-    id: 'full-body',
     name: 'Full Body',
     daysPerWeek: 3,
     rotation: [
@@ -52,3 +48,5 @@ export const STARTERS: Starter[] = [
     ],
   },
 ];
+
+export const FROM_SCRATCH: Starter = { name: '', daysPerWeek: 3, rotation: [] };

@@ -25,6 +25,7 @@ async function removeEvent(removed: CalendarEvent) {
 export const browserCalendar: PhoneCalendar = {
   hasAccess: isAllowed,
   requestAccess: isAllowed,
+  openSettings: () => Promise.resolve(switches.change({ calendar: true })),
   list: async (from, to) =>
     (await readEvents())
       .filter((event) => event.endsAt > from && event.startsAt < to)

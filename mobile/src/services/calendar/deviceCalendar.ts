@@ -8,7 +8,7 @@ import {
   requestCalendarPermissions,
   SourceType,
 } from 'expo-calendar';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { PhoneCalendar } from './calendar';
 
 const OWN_CALENDAR = 'Rackmates';
@@ -38,6 +38,7 @@ async function calendarForNewEvents() {
 export const deviceCalendar: PhoneCalendar = {
   hasAccess: async () => (await getCalendarPermissions()).granted,
   requestAccess: async () => (await requestCalendarPermissions()).granted,
+  openSettings: () => Linking.openSettings(),
   async list(from, to) {
     const calendars = await usableCalendars();
     const events = await Promise.all(

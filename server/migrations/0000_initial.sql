@@ -1,3 +1,6 @@
+CREATE TYPE "public"."plan" AS ENUM('annual', 'monthly');--> statement-breakpoint
+CREATE TYPE "public"."store" AS ENUM('apple', 'google');--> statement-breakpoint
+CREATE TYPE "public"."subscription_state" AS ENUM('active', 'grace', 'pending', 'held', 'expired', 'refunded', 'replaced');--> statement-breakpoint
 CREATE TYPE "public"."equipment" AS ENUM('barbell', 'dumbbell', 'cable', 'machine', 'smith', 'bodyweight', 'kettlebell', 'band', 'other');--> statement-breakpoint
 CREATE TYPE "public"."load_type" AS ENUM('weighted', 'bodyweight', 'assisted');--> statement-breakpoint
 CREATE TYPE "public"."muscle" AS ENUM('chest', 'back', 'shoulders', 'biceps', 'triceps', 'quads', 'hamstrings', 'glutes', 'calves', 'core', 'forearms');--> statement-breakpoint
@@ -25,6 +28,19 @@ CREATE TABLE "sign_in_codes" (
 	"code_hash" text NOT NULL,
 	"tries" integer NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" "store" NOT NULL,
+	"key" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan" "plan" NOT NULL,
+	"state" "subscription_state" NOT NULL,
+	"renews" boolean NOT NULL,
+	"is_test" boolean NOT NULL,
+	"premium_until" timestamp with time zone,
+	"check_at" timestamp with time zone,
+	CONSTRAINT "subscriptions_store_key_pk" PRIMARY KEY("store","key")
 );
 --> statement-breakpoint
 CREATE TABLE "cheers" (
@@ -281,6 +297,7 @@ CREATE TABLE "workouts" (
 	CONSTRAINT "workouts_xp_when_earned" CHECK ("workouts"."xp_earned" = 0 or ("workouts"."xp_earned" > 0 and "workouts"."state" = 'finished' and not "workouts"."imported"))
 );
 --> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cheers" ADD CONSTRAINT "cheers_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cheers" ADD CONSTRAINT "cheers_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercise_settings" ADD CONSTRAINT "exercise_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -308,6 +325,8 @@ ALTER TABLE "deleted_workouts" ADD CONSTRAINT "deleted_workouts_user_id_users_id
 ALTER TABLE "set_entries" ADD CONSTRAINT "set_entries_workout_id_workouts_id_fk" FOREIGN KEY ("workout_id") REFERENCES "public"."workouts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workouts" ADD CONSTRAINT "workouts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_email" ON "sessions" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "cheers_by_workout" ON "cheers" USING btree ("to_user_id","workout_id");--> statement-breakpoint
 CREATE INDEX "cheers_by_sender" ON "cheers" USING btree ("from_user_id","created_at");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint

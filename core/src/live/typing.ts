@@ -1,5 +1,5 @@
 import { shownLoad } from '../prediction/situation';
-import { PLATE_STEP } from '../prediction/weightOdds';
+import { PLATE_STEP } from '../prediction/gymWeights';
 import { fromKg, parseDecimal, toKg, type Unit } from '../weights/units';
 import { MAX_REPS, MAX_WEIGHT_KG, MIN_REPS } from '../workouts/workout';
 import { findRow, isOpen, type Draft, type Row } from './draft';

@@ -2,6 +2,7 @@ import type { Person } from '@rackmates/core/crew/contract';
 import { relationOf } from '@rackmates/core/crew/friendship';
 import type { Lifter } from '@rackmates/core/users/contract';
 import { and, eq, isNull, ne, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { isAnyOf } from '../db/bulk';
 import type { Database } from '../db/database';
 import { lifterColumns, toLifter } from '../users/lifter';
 import { users } from '../users/tables';
@@ -52,7 +53,7 @@ export async function searchPeople(db: Database, viewerId: string, handle: strin
 
 export async function matchPeople(db: Database, viewerId: string, hashes: string[]): Promise<Person[]> {
   const findable = and(
-    sql`${users.emailHash} = any(${sql.param(hashes)})`,
+    isAnyOf(users.emailHash, hashes),
     eq(users.findableByContacts, true),
     ne(users.id, viewerId),
   );

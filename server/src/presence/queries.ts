@@ -1,8 +1,9 @@
 import { cheerWait } from '@rackmates/core/crew/cheers';
 import { PRESENCE_LIFE } from '@rackmates/core/crew/presence';
 import { MAX_LIVE_MS } from '@rackmates/core/workouts/forgotten';
-import { and, gte, sql, type SQL } from 'drizzle-orm';
+import { and, gte, type SQL } from 'drizzle-orm';
 import { lastCheersBy } from '../cheers/queries';
+import { isAnyOf } from '../db/bulk';
 import type { Database } from '../db/database';
 import { presence } from './tables';
 
@@ -17,7 +18,10 @@ export async function friendsTraining(
   friends: { id: string }[],
   now: number,
 ) {
-  const isFriend = sql`${presence.userId} = any(${sql.param(friends.map(({ id }) => id))})`;
+  const isFriend = isAnyOf(
+    presence.userId,
+    friends.map(({ id }) => id),
+  );
   const rows = await db
     .select({
       userId: presence.userId,

@@ -1,0 +1,36 @@
+import { syncRoutes } from '@rackmates/core/sync/contract';
+import { MINUTE } from '@rackmates/core/time/spans';
+import { setLike } from '@rackmates/mobile/src/api/posts';
+import type { DevServer } from '../../server/devServer';
+import type { SignedUp } from '../../server/signUp';
+import type { SampleName } from '../people';
+import { comment, makeFriends, postSelfie } from './acts';
+import { drawSelfie } from './pictures/selfie';
+import { SAMPLE_POSTS, type SamplePost } from './samplePosts';
+
+async function prepare(author: SignedUp, post: SamplePost) {
+  const { workouts } = await author.api.call(syncRoutes.history, { query: {} });
+  const workout = workouts.find(({ name }) => name === post.workoutName);
+  if (!workout?.endedAt) return [];
+  return [{ ...post, workoutId: workout.id, at: workout.endedAt, jpeg: await drawSelfie(post.author, post) }];
+}
+
+/** Makes them all friends from the day they joined, and posts selfies of workouts that they already have. */
+export async function seedSocial({ clock }: DevServer, crew: Record<SampleName, SignedUp>): Promise<void> {
+  const aheadBy = clock.now() - Date.now();
+  const members = Object.values(crew);
+  clock.set(Math.max(...members.map(({ me }) => me.createdAt)));
+  for (const [index, member] of members.entries()) await makeFriends(member, ...members.slice(index + 1));
+
+  const posts = await Promise.all(SAMPLE_POSTS.map((post) => prepare(crew[post.author], post)));
+  for (const post of posts.flat().sort((one, other) => one.at - other.at)) {
+    clock.set(post.at);
+    const { id } = await postSelfie(crew[post.author], post.workoutId, post.jpeg, post.caption);
+    for (const name of post.likes) await setLike(crew[name].api, id, true);
+    for (const [name, words] of post.comments) {
+      clock.advance(9 * MINUTE);
+      await comment(crew[name], id, words);
+    }
+  }
+  clock.set(Date.now() + aheadBy);
+}

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { aDigest } from '../../test/digests';
-import { barsOf, barUnit } from './bars';
+import { barsOf, barUnit, periodOfBar } from './bars';
 
 test.each([
   ['2027-01-04', '2027-01-10', 7, 'day'],
@@ -17,4 +17,10 @@ test('a bar at the edge of a range holds only the days inside it', () => {
   const [monday, wednesday] = [aDigest('2026-11-02'), aDigest('2026-11-04')];
   const [first] = barsOf([wednesday, monday], { from: '2026-11-04', to: '2026-12-31' });
   expect(first).toMatchObject({ from: '2026-11-04', to: '2026-11-08', workouts: [wednesday] });
+});
+
+test('a bar opens into exactly the days that it counts', () => {
+  expect(periodOfBar({ from: '2026-11-01', to: '2026-11-30' }, 'month').kind).toBe('month');
+  const cutShort = { from: '2026-11-04', to: '2026-11-30' };
+  expect(periodOfBar(cutShort, 'month')).toEqual({ kind: 'custom', ...cutShort });
 });

@@ -2,7 +2,7 @@ import type { DayRange } from '../time/day';
 import type { WorkoutDigest } from '../workouts/digest';
 import { firstDayOf, splitRange, type CalendarUnit } from './calendarUnits';
 import { groupWorkouts } from './groups';
-import { lengthInDays } from './period';
+import { calendarPeriod, lengthInDays, type Period } from './period';
 import { inRange, totalsOf, type Totals } from './totals';
 
 export interface Bar extends DayRange {
@@ -25,4 +25,10 @@ export function barsOf(digests: readonly WorkoutDigest[], range: DayRange): Bar[
     const workouts = groups.get(firstDayOf(unit, piece.from)) ?? [];
     return { ...piece, workouts, totals: totalsOf(workouts) };
   });
+}
+
+/** The period that a bar opens into: its week, month or year, or just its days where the range cut it short. */
+export function periodOfBar({ from, to }: DayRange, unit: Exclude<CalendarUnit, 'day'>): Period {
+  const whole = calendarPeriod(unit, from);
+  return whole.from === from && whole.to === to ? whole : { kind: 'custom', from, to };
 }

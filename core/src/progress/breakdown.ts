@@ -11,7 +11,7 @@ export interface MuscleTally extends Tally {
 }
 
 /** An exercise's primary muscle. */
-export type MuscleOf = (exerciseId: string) => Muscle | undefined;
+export type MuscleOf = (exerciseId: string) => Muscle;
 
 function addTo(sum: Tally, part: Tally) {
   sum.sets += part.sets;

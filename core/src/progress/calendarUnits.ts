@@ -35,3 +35,6 @@ export function splitRange(unit: CalendarUnit, range: DayRange): DayRange[] {
   }
   return pieces;
 }
+
+export const daysOfWeek = (day: Day): Day[] =>
+  splitRange('day', rangeAround('week', day)).map(({ from }) => from);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { climbOf, historiesOf, latestRecords } from './climb';
+import { climbOf, countPrs, historiesOf, latestRecords, openSteps } from './climb';
 
 const entry = (achievedAt, weightKg, reps, exerciseId = 'bench-press') => ({
   achievedAt,
@@ -49,4 +49,15 @@ test('the list of records is most recent first, each with the kind that it raise
     ['bench-press', 'est_1rm'],
     ['squat', 'max_weight'],
   ]);
+});
+
+test('the free window hides older steps, but never the current record', () => {
+  const [march, june] = [new Date(2026, 2, 1).getTime(), new Date(2026, 5, 1).getTime()];
+  const [heaviest] = historiesOf([entry(march, 80, 5), entry(june, 90, 5)]);
+  expect(valuesOf(openSteps(heaviest, null))).toEqual([80, 90]);
+  expect(valuesOf(openSteps(heaviest, '2026-10-09'))).toEqual([90]);
+});
+
+test('a set that was edited upwards is still one in the PR count', () => {
+  expect(countPrs([{ setId: 'a' }, { setId: 'a' }, { setId: 'b' }])).toBe(2);
 });

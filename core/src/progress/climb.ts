@@ -1,4 +1,6 @@
+import { isDayLocked } from '../premium/gates';
 import { beats, RECORD_KINDS, recordValues, type RecordEntry, type RecordKind } from '../records/record';
+import { dayOf, type Day } from '../time/day';
 import { roundKg } from '../weights/units';
 
 export interface ClimbStep {
@@ -58,3 +60,11 @@ export function latestRecords(entries: readonly RecordEntry[]): RecordHistory[] 
     .flatMap((own) => historiesOf(own).sort(latestFirst).slice(0, 1))
     .sort(latestFirst);
 }
+
+/** The steps that a lifter may view. The current record is always among them. */
+export const openSteps = ({ steps, current }: RecordHistory, firstOpenDay: Day | null): ClimbStep[] =>
+  steps.filter((step) => step === current || !isDayLocked(dayOf(step.entry.achievedAt), firstOpenDay));
+
+/** One PR is one set, however many entries it has. Deleting its workout leaves the count as it is. */
+export const countPrs = (entries: readonly RecordEntry[]): number =>
+  new Set(entries.map(({ setId }) => setId)).size;

@@ -3,7 +3,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { palette } from '../../theme';
 import { stepShape, type StepPoint } from './stepShape';
 
-const SIZE = { width: 48, height: 26 };
+const SIZE = { width: 60, height: 22 };
 const FRAME = { left: 1, right: SIZE.width - 3, top: 3, bottom: SIZE.height - 2 };
 
 /** Decoration: the row around it says what the record is. */

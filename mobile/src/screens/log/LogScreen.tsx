@@ -1,3 +1,87 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { TrainingCalendar } from '../../components/progress/TrainingCalendar';
+import { Unread } from '../../components/progress/Unread';
+import { SyncIndicator } from '../../components/sync/SyncIndicator';
+import { Header, IconButton, pageContent, Screen, Sheet } from '../../components/ui';
+import { useUnit } from '../../hooks/data/account';
+import { useRecentDigests } from '../../hooks/data/digests';
+import { usePremium } from '../../hooks/premium/usePremium';
+import { useOpenWorkout } from '../../hooks/progress/useOpenWorkout';
+import { useToday } from '../../hooks/useNow';
+import { useStartWorkout } from '../../hooks/workout/useStartWorkout';
+import { space, themedStyles } from '../../theme';
+import { LogItem } from './LogItem';
+import { logRows, type LogRow } from './logRows';
+import { NoWorkouts } from './NoWorkouts';
+import { TodayPanel } from './TodayPanel';
+import { useJumpToDay } from './useJumpToDay';
+
+// A workout that was just finished belongs in view, and must not push "Start workout" off the top.
+const LET_ROWS_SHIFT = { disabled: true };
+
 export function LogScreen() {
-  return null; // SEED
+  const today = useToday();
+  const unit = useUnit();
+  const start = useStartWorkout();
+  const open = useOpenWorkout();
+  const { firstOpenDay } = usePremium();
+  const history = useRecentDigests();
+  const { data: digests, hasMore } = history;
+  const rows = useMemo(() => logRows(digests ?? [], firstOpenDay, hasMore), [digests, firstOpenDay, hasMore]);
+  const list = useRef<FlashListRef<LogRow>>(null);
+  const jumpTo = useJumpToDay(list, rows, history.loadBackTo);
+  const [calendarOpen, setCalendarOpen] = useState(false);
+  useScrollToTop(list);
+
+  const actions = (
+    <>
+      <SyncIndicator />
+      <IconButton label="Calendar" icon="calendar-outline" onPress={() => setCalendarOpen(true)} />
+    </>
+  );
+  return (
+    <Screen header={<Header title="Log" wayOut="none" actions={actions} />}>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => (
+          <View style={styles.spaced}>
+            <LogItem row={item} today={today} unit={unit} onOpen={open} onStart={start} />
+          </View>
+        )}
+        ListHeaderComponent={<TodayPanel today={today} recent={digests ?? []} />}
+        ListFooterComponent={
+          hasMore ? (
+            <Unread stored={history} count={2} height={128} />
+          ) : rows.length === 0 ? (
+            <NoWorkouts />
+          ) : null
+        }
+        ListFooterComponentStyle={styles.spaced}
+        onEndReached={history.loadMore}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={LET_ROWS_SHIFT}
+        contentContainerStyle={pageContent}
+      />
+      {calendarOpen && (
+        <Sheet title="Jump to a day" onClose={() => setCalendarOpen(false)}>
+          <TrainingCalendar
+            onPick={(day) => {
+              setCalendarOpen(false);
+              jumpTo(day);
+            }}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
 }
+
+const styles = themedStyles(() => ({
+  spaced: { paddingTop: space.md },
+}));

@@ -1,3 +1,49 @@
+import { FREE_HISTORY_DAYS, isDayLocked } from '@rackmates/core/premium/gates';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { LockedHistory } from '../../components/progress/LockedHistory';
+import { RestoreProgress } from '../../components/sync/RestoreProgress';
+import { Button, Header, IconButton, Screen, Scroll } from '../../components/ui';
+import { usePremium } from '../../hooks/premium/usePremium';
+import { PeriodPicker } from './period/PeriodPicker';
+import { PeriodReport } from './period/PeriodReport';
+import { usePeriodChoice } from './period/usePeriodChoice';
+import { RecentRecords } from './records/RecentRecords';
+
 export function ProgressScreen() {
-  return null; // SEED
+  const navigation = useNavigation();
+  const { period, today, choose } = usePeriodChoice();
+  const { firstOpenDay } = usePremium();
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
+
+  const records = (
+    <IconButton label="Records" icon="trophy" color="record" onPress={() => navigation.navigate('Records')} />
+  );
+  return (
+    <Screen header={<Header title="Progress" wayOut="none" actions={records} />}>
+      <Scroll ref={page}>
+        <RestoreProgress />
+        <PeriodPicker period={period} today={today} onChoose={choose} />
+        {firstOpenDay && isDayLocked(period.from, firstOpenDay) ? (
+          <>
+            <LockedHistory
+              title="This period is locked"
+              message={`It starts more than ${FREE_HISTORY_DAYS} days ago. Premium opens all of your history.`}
+            />
+            <Button
+              small
+              look="link"
+              label={`Show the last ${FREE_HISTORY_DAYS} days`}
+              onPress={() => choose({ kind: 'custom', from: firstOpenDay, to: today })}
+            />
+          </>
+        ) : (
+          <PeriodReport period={period} today={today} onZoom={choose} />
+        )}
+        <RecentRecords />
+      </Scroll>
+    </Screen>
+  );
 }

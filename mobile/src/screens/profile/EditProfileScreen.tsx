@@ -1,0 +1,46 @@
+import { entryWeight } from '@rackmates/core/weights/units';
+import { useNavigation } from '@react-navigation/native';
+import { ProfileFields } from '../../components/account/ProfileFields';
+import { useProfileForm } from '../../components/account/profileForm';
+import { Button, Header, Notice, Screen, Scroll } from '../../components/ui';
+import { useMe, useUnit } from '../../hooks/data/account';
+import { useIsOffline } from '../../hooks/data/sync';
+import { useUpdateMe } from '../../hooks/query/me';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+
+export function EditProfileScreen() {
+  const navigation = useNavigation();
+  const me = useMe();
+  const unit = useUnit();
+  const isOffline = useIsOffline();
+  const updateMe = useUpdateMe();
+  const bodyWeight = me.bodyWeightKg === null ? '' : String(entryWeight(me.bodyWeightKg, unit, unit));
+
+  const { form, submit } = useProfileForm(
+    { displayName: me.displayName, handle: me.handle, unit, bodyWeight },
+    async ({ displayName, handle, bodyWeightKg }) => {
+      // An untouched field shows a rounded weight, which must not replace the stored one.
+      const reweighed = form.getValues('bodyWeight') !== bodyWeight;
+      await updateMe.mutateAsync({ displayName, handle, ...(reweighed && { bodyWeightKg }) });
+      markSaved();
+      navigation.goBack();
+    },
+  );
+  const { isDirty, isSubmitting } = form.formState;
+  const markSaved = useLeaveGuard(isDirty);
+
+  return (
+    <Screen
+      hasFields
+      header={<Header title="Edit profile" />}
+      footer={<Button label="Save" busy={isSubmitting} onPress={submit} />}
+    >
+      <Scroll>
+        {isOffline && (
+          <Notice icon="cloud-offline" message="Offline. Saving your profile needs a connection." />
+        )}
+        <ProfileFields form={form} />
+      </Scroll>
+    </Screen>
+  );
+}

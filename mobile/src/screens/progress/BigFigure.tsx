@@ -1,0 +1,22 @@
+import { Text } from '../../components/ui';
+import type { ColorRole } from '../../theme';
+
+interface BigFigureProps {
+  value: string;
+  unit?: string;
+  variant: 'title' | 'hero';
+  color?: ColorRole;
+}
+
+export function BigFigure({ value, unit, ...look }: BigFigureProps) {
+  return (
+    <Text maxFontSizeMultiplier={1.2} {...look}>
+      {value}
+      {unit !== undefined && (
+        <Text variant="strong" color="muted" style={{ letterSpacing: 0 }}>
+          {` ${unit}`}
+        </Text>
+      )}
+    </Text>
+  );
+}

@@ -1,4 +1,4 @@
-import type { Equipment, LoadType, Muscle } from './exercise';
+import type { Equipment, Exercise, LoadType, Muscle } from './exercise';
 
 export const MUSCLE_LABELS: Record<Muscle, string> = {
   chest: 'Chest',
@@ -31,3 +31,8 @@ export const LOAD_TYPE_LABELS: Record<LoadType, string> = {
   bodyweight: 'Bodyweight',
   assisted: 'Assisted',
 };
+
+export const describeExercise = ({ primaryMuscle, equipment }: Omit<Exercise, 'id'>): string =>
+  equipment === 'other'
+    ? MUSCLE_LABELS[primaryMuscle]
+    : `${MUSCLE_LABELS[primaryMuscle]} · ${EQUIPMENT_LABELS[equipment]}`;

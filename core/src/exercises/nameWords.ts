@@ -9,6 +9,9 @@ export const plainWords = (name: string): string[] =>
     .split(PUNCTUATION)
     .filter(Boolean);
 
+/** A name that is all punctuation stays as it is. */
+export const plainName = (name: string): string => plainWords(name).join(' ') || name.trim();
+
 const singular = (word: string) => word.replace(/(ss|ch)es$/, '$1').replace(/(.[^s])s$/, '$1');
 
 export const singularWords = (name: string): string[] => plainWords(name).map(singular);

@@ -1,3 +1,27 @@
-import type { Files } from './files';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { Files, TextFile } from './files';
 
-export const deviceFiles: Files = {}; // SEED
+const APPLE_TYPES: Record<TextFile['mimeType'], string> = {
+  'text/csv': 'public.comma-separated-values-text',
+  'application/json': 'public.json',
+};
+
+export const deviceFiles: Files = {
+  async pick() {
+    // Any type, because Android's file providers label a CSV in many ways and grey out the ones not listed.
+    const [asset] = (await getDocumentAsync()).assets ?? [];
+    if (!asset) return null;
+    const copy = new File(asset.uri);
+    return { name: asset.name, bytes: copy.size, text: () => copy.text() };
+  },
+
+  async share({ name, mimeType, text }) {
+    // It stays in the cache, since the app that receives it may read it after the share sheet has closed.
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
+  },
+};

@@ -1,1 +1,18 @@
-export interface Files {} // SEED
+export interface PickedFile {
+  name: string;
+  bytes: number;
+  text(): Promise<string>;
+}
+
+export interface TextFile {
+  name: string;
+  mimeType: 'text/csv' | 'application/json';
+  text: string;
+}
+
+export interface Files {
+  /** Null if the lifter chooses none. */
+  pick(): Promise<PickedFile | null>;
+  /** Offers a file to the lifter, to save or send. */
+  share(file: TextFile): Promise<void>;
+}

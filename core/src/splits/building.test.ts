@@ -2,12 +2,18 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { aSplit } from '../../test/splitBuilders';
+import { builtInExercise } from '../exercises/catalogue';
 import { moveToWeekday, resizeWeek } from './building';
 import { splitFormSchema } from './splitSchema';
 import { STARTERS } from './starters';
 
 const pushPullLegs = { rotation: STARTERS[0].rotation, newId: randomUUID };
 const outline = (days) => days.map(({ name, weekday }) => `${name} ${weekday}`);
+
+test('starters use only exercises from the catalogue', () => {
+  const ids = STARTERS.flatMap(({ rotation }) => rotation.flatMap((day) => day.exerciseIds));
+  expect(ids.filter((id) => !builtInExercise(id))).toEqual([]);
+});
 
 test('more days repeat the rotation and are spread over the week', () => {
   expect(outline(resizeWeek(aSplit().days, 4, pushPullLegs))).toEqual([

@@ -11,23 +11,25 @@ export interface Starter {
 
 const day = (name: string, ...exerciseIds: string[]): DayTemplate => ({ name, exerciseIds });
 
+export const PUSH_PULL_LEGS: Starter = {
+  name: 'Push Pull Legs',
+  daysPerWeek: 3,
+  rotation: [
+    day(
+      'Push',
+      'bench-press',
+      'overhead-press',
+      'incline-dumbbell-press',
+      'lateral-raise',
+      'triceps-pushdown',
+    ),
+    day('Pull', 'pull-up', 'barbell-row', 'lat-pulldown', 'face-pull', 'dumbbell-curl'),
+    day('Legs', 'squat', 'romanian-deadlift', 'leg-press', 'lying-leg-curl', 'standing-calf-raise'),
+  ],
+};
+
 export const STARTERS: Starter[] = [
-  {
-    name: 'Push Pull Legs',
-    daysPerWeek: 3,
-    rotation: [
-      day(
-        'Push',
-        'bench-press',
-        'overhead-press',
-        'incline-dumbbell-press',
-        'lateral-raise',
-        'triceps-pushdown',
-      ),
-      day('Pull', 'pull-up', 'barbell-row', 'lat-pulldown', 'face-pull', 'dumbbell-curl'),
-      day('Legs', 'squat', 'romanian-deadlift', 'leg-press', 'lying-leg-curl', 'standing-calf-raise'),
-    ],
-  },
+  PUSH_PULL_LEGS,
   {
     name: 'Upper Lower',
     daysPerWeek: 4,

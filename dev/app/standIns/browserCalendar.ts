@@ -3,7 +3,7 @@ import type { PhoneCalendar } from '@rackmates/mobile/src/services/calendar/cale
 import { createDevState } from '../devState';
 import { switches } from '../switches';
 
-export interface CalendarState {
+interface CalendarState {
   events: CalendarEvent[];
   /** On makes each batch of new events fail after half of them. */
   failsHalfway: boolean;
@@ -18,7 +18,7 @@ async function readEvents() {
   return calendarState.get().events;
 }
 
-async function removeEvent(removed: CalendarEvent) {
+export async function removeEvent(removed: CalendarEvent) {
   calendarState.change({ events: (await readEvents()).filter((event) => event !== removed) });
 }
 

@@ -4,14 +4,14 @@ import { createApiClient } from '@rackmates/mobile/src/api/client';
 import type { AppStore } from '@rackmates/mobile/src/services/billing/appStore';
 import type { BillingSource } from '@rackmates/mobile/src/services/billing/billing';
 import { createBilling } from '@rackmates/mobile/src/services/billing/createBilling';
-import { devStoreRoutes, type StoreEvent } from '../../server/storeStandIns/contract';
+import { devStoreRoutes } from '../../server/storeStandIns/contract';
 import { apiUrl } from '../apiUrl';
 import { createDevState } from '../devState';
 import { switches } from '../switches';
 
 export const STORE_ANSWERS = ['purchased', 'cancelled', 'pending', 'slow', 'refused'] as const;
 
-export interface BillingState {
+interface BillingState {
   store: Store;
   /** How the next purchase goes. A slow one waits until this changes. */
   answer: (typeof STORE_ANSWERS)[number];
@@ -32,8 +32,7 @@ const PRODUCTS = [
   { id: PRODUCT_IDS.annual, price: '$23.99', amount: 23.99 },
 ];
 
-const listeners = new Map<() => void, { buyerId: string }>();
-const storeCounter = () => createApiClient({ baseUrl: apiUrl });
+const listeners = new Set<() => void>();
 
 async function nextAnswer(): Promise<Exclude<BillingState['answer'], 'slow'>> {
   const { answer } = billingState.get();
@@ -44,7 +43,7 @@ async function nextAnswer(): Promise<Exclude<BillingState['answer'], 'slow'>> {
   return nextAnswer();
 }
 
-const localStore = (buyerId: string): AppStore => ({
+const localStore: AppStore = {
   get store() {
     return billingState.get().store;
   },
@@ -57,7 +56,7 @@ const localStore = (buyerId: string): AppStore => ({
     if (answer === 'refused') throw new Error('The store refused');
     if (answer === 'cancelled') return { outcome: answer };
     const { store, receipts } = billingState.get();
-    const { proof } = await storeCounter().call(devStoreRoutes.buy, {
+    const { proof } = await createApiClient({ baseUrl: apiUrl }).call(devStoreRoutes.buy, {
       body: { store, productId, buyerId: accountId, state: answer === 'pending' ? 'pending' : 'active' },
     });
     if (answer === 'pending') return { outcome: answer };
@@ -69,19 +68,12 @@ const localStore = (buyerId: string): AppStore => ({
     return Promise.resolve(receipts.filter((held) => held.store === store).map(({ proof }) => proof));
   },
   addListener(_event, listener) {
-    listeners.set(listener, { buyerId });
+    listeners.add(listener);
     return { remove: () => void listeners.delete(listener) };
   },
-});
+};
 
 /** The app's real billing logic, over a store that sells from the dev server's ledger. */
-export const localBilling: BillingSource = (buyer) => createBilling(localStore(buyer.id), buyer);
+export const localBilling: BillingSource = (buyer) => createBilling(localStore, buyer);
 
-/** Acts on the signed-in lifter's subscription, and tells whether they have one. */
-export async function causeStoreEvent(event: StoreEvent): Promise<boolean> {
-  const [signedIn] = listeners.values();
-  if (!signedIn) return false;
-  const { found } = await storeCounter().call(devStoreRoutes.cause, { body: { ...signedIn, event } });
-  for (const listener of listeners.keys()) listener();
-  return found;
-}
+export const announceStoreChange = (): void => listeners.forEach((listener) => listener());

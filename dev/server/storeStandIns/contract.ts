@@ -2,9 +2,9 @@ import { defineRoutes } from '@rackmates/core/api/contract';
 import { STORES } from '@rackmates/core/premium/plans';
 import { z } from 'zod';
 
-const storeEventSchema = z.enum(['approve', 'cancel', 'grace', 'hold', 'renew', 'refund', 'lapse']);
 /** What can befall a subscription at its store. */
-export type StoreEvent = z.infer<typeof storeEventSchema>;
+export const STORE_EVENTS = ['approve', 'cancel', 'grace', 'hold', 'renew', 'refund', 'lapse'] as const;
+export type StoreEvent = (typeof STORE_EVENTS)[number];
 
 export const devStoreRoutes = defineRoutes({
   buy: {
@@ -25,7 +25,7 @@ export const devStoreRoutes = defineRoutes({
     url: '/dev/store/events',
     summary: 'Make something happen to a buyer’s latest subscription',
     access: 'public',
-    body: z.object({ buyerId: z.uuid(), event: storeEventSchema }),
+    body: z.object({ buyerId: z.uuid(), event: z.enum(STORE_EVENTS) }),
     reply: z.object({ found: z.boolean() }),
   },
 });

@@ -24,6 +24,7 @@ export function useEntitlement() {
   return useQuery({
     queryKey: keys.entitlement,
     staleTime: RECHECK_AFTER,
+    refetchOnMount: 'always',
     async queryFn({ signal }) {
       const entitlement = await billing.entitlement();
       if (!signal.aborted) dispatch(premiumReceived(entitlement));
@@ -46,14 +47,9 @@ export function useAcceptEntitlement() {
 /** Never kept, because a price on the Paywall must be the store's price now. */
 export function useProducts() {
   const billing = useBilling();
-  const { refetch: checkEntitlement } = useEntitlement();
   return useQuery({
     queryKey: keys.products,
-    async queryFn() {
-      // Someone who has just renewed, or paid on another device, must not be sold a second subscription.
-      const [products] = await Promise.all([billing.getProducts(), checkEntitlement()]);
-      return products;
-    },
+    queryFn: () => billing.getProducts(),
     staleTime: 0,
     gcTime: 0,
     retry: false,

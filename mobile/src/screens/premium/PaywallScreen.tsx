@@ -2,6 +2,7 @@ import { GATES, type Gate } from '@rackmates/core/premium/gates';
 import type { Plan } from '@rackmates/core/premium/plans';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { PageLink } from '../../components/account/PageLink';
 import {
   Button,
   Column,
@@ -16,14 +17,13 @@ import {
 } from '../../components/ui';
 import { paywallRequest } from '../../hooks/premium/paywallRequest';
 import { usePremium } from '../../hooks/premium/usePremium';
-import { useProducts } from '../../hooks/query/billing';
+import { useEntitlement, useProducts } from '../../hooks/query/billing';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { NoPlans } from './NoPlans';
 import { PlanCards } from './PlanCards';
 import { PLAN_WORDS } from './planWords';
 import { PremiumPerks } from './PremiumPerks';
-import { SmallPrint } from './SmallPrint';
 import { useCheckout } from './useCheckout';
 
 const HEADLINES: Record<Gate, string> = {
@@ -51,6 +51,8 @@ function useCarryOn() {
 
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
   useCarryOn();
+  // Someone who has just renewed, or paid on another device, must not be sold a second subscription.
+  useEntitlement();
   const gate = GATES.find((known) => known === route.params?.gate);
   const query = useProducts();
   const products = query.data ?? [];
@@ -72,7 +74,10 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
         busy={busy === 'buying'}
         onPress={() => chosen && buy(chosen.id)}
       />
-      <SmallPrint />
+      <Text variant="secondary" color="muted" centered>
+        Renews until you cancel in your store account. Logging stays free.{' '}
+        <PageLink path="/terms" title="Terms" /> · <PageLink path="/privacy" title="Privacy" />
+      </Text>
     </>
   );
 

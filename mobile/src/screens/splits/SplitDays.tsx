@@ -1,0 +1,43 @@
+import type { Split } from '@rackmates/core/splits/split';
+import { Button, Card, Column, Row, Text } from '../../components/ui';
+import { useExerciseLookup } from '../../hooks/data/account';
+import { useStartWorkout } from '../../hooks/workout/useStartWorkout';
+import { themedStyles } from '../../theme';
+import { DayHeading } from './DayHeading';
+
+export function SplitDays({ split, canStart }: { split: Split; canStart: boolean }) {
+  const exerciseOf = useExerciseLookup();
+  const start = useStartWorkout();
+  return split.days.map((day) => (
+    <Card key={day.id} gap="md">
+      <DayHeading day={day}>
+        {canStart && (
+          <Button
+            small
+            look="secondary"
+            icon="play"
+            title="Start"
+            label={`Start ${day.name}`}
+            onPress={() => start({ splitDay: day })}
+          />
+        )}
+      </DayHeading>
+      <Column gap="xs">
+        {day.exerciseIds.map((id, place) => (
+          <Row key={place} gap="md">
+            <Text variant="label" color="premiumBright" tabular centered style={styles.place}>
+              {place + 1}
+            </Text>
+            <Text color="soft" grow>
+              {exerciseOf(id).name}
+            </Text>
+          </Row>
+        ))}
+      </Column>
+    </Card>
+  ));
+}
+
+const styles = themedStyles(() => ({
+  place: { width: 46 },
+}));

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { authRoutes } from '@rackmates/core/auth/contract';
 import { userRoutes } from '@rackmates/core/users/contract';
+import { forgottenEnding } from '@rackmates/core/workouts/forgotten';
 import { createApiClient } from '@rackmates/mobile/src/api/client';
 import { serveAccounts } from './accountRoutes';
 import { serveBoard } from './boardRoutes';
@@ -8,7 +9,7 @@ import { serveCrew } from './crewRoutes';
 import { serveRivalries } from './rivalryRoutes';
 import { createRouter } from './router';
 import { serveSync } from './syncRoutes';
-import type { World } from './world';
+import { workoutsOf, type World } from './world';
 
 /**
  * The server's main routes with no server, as an axios adapter, for the app's own tests. It runs no jobs and
@@ -42,5 +43,15 @@ export function createMemoryRoutes(now: () => number = Date.now) {
     Object.assign(world.accounts.get(email)?.profile ?? {}, { premiumUntil });
   }
 
-  return { adapter, serve, codeFor, signUp, setPremiumUntil };
+  /** What the server's job does to a workout that has been live for four hours. */
+  function closeLiveWorkouts() {
+    for (const account of world.accounts.values()) {
+      for (const live of workoutsOf(account).filter(({ state }) => state === 'live')) {
+        const value = { ...live, ...forgottenEnding(live.sets), provisional: true };
+        account.workouts.set(live.id, { stamp: (account.stamp += 1), value });
+      }
+    }
+  }
+
+  return { adapter, serve, codeFor, signUp, setPremiumUntil, closeLiveWorkouts };
 }

@@ -43,7 +43,9 @@ export function serveSync(serve: Serve, world: World) {
       splits: values(account.splits),
       entries: values(account.entries),
       workouts: values(workouts).filter((held) => held !== 'deleted'),
-      deletedWorkoutIds: changed(workouts).flatMap(({ id, value }) => (value === 'deleted' ? id : [])),
+      deletedWorkoutIds: changed(account.workouts).flatMap(({ id, value }) =>
+        value === 'deleted' ? id : [],
+      ),
     };
   });
 

@@ -10,6 +10,7 @@ import {
   exerciseSchema,
   exerciseSettingsSchema,
   headerSchema,
+  idSchema as id,
   preferencesSchema,
   setSchema,
 } from './schemas';
@@ -21,7 +22,6 @@ export const TOO_MANY_SETS: Refusal = {
   message: `A workout holds at most ${MAX_SETS_PER_WORKOUT} sets`,
 };
 
-const id = z.uuid();
 const edited = z.array(z.string().max(40)).max(40);
 const sets = z.array(setSchema).max(MAX_SETS_PER_WORKOUT, TOO_MANY_SETS.message);
 const entries = z.array(entrySchema).max(MAX_ENTRIES_PER_CHANGE);

@@ -29,11 +29,14 @@ const weightKg = z
 const place = z.int32().min(0);
 const restSeconds = z.int().min(0).max(MAX_REST_SECONDS);
 
+/** PostgreSQL gives ids back in lower case, and they must still match. */
+export const idSchema = z.uuid().toLowerCase();
+
 export const exerciseIdSchema = z.string().regex(/^[a-z0-9-]{1,80}$/);
 
 export const setSchema = z
   .object({
-    id: z.uuid(),
+    id: idSchema,
     exerciseId: exerciseIdSchema,
     block: place,
     order: place,
@@ -57,14 +60,14 @@ export const headerSchema = z.object({
   startedAt: instant,
   endedAt: instant.nullable(),
   state: z.enum(WORKOUT_STATES),
-  splitDayId: z.uuid().nullable(),
+  splitDayId: idSchema.nullable(),
   imported: z.boolean(),
 });
 
 export const entrySchema = z.object({
-  id: z.uuid(),
-  setId: z.uuid(),
-  workoutId: z.uuid(),
+  id: idSchema,
+  setId: idSchema,
+  workoutId: idSchema,
   exerciseId: exerciseIdSchema,
   weightKg,
   reps,
@@ -73,7 +76,7 @@ export const entrySchema = z.object({
 });
 
 export const exerciseSchema = z.object({
-  id: z.uuid(),
+  id: idSchema,
   name: typedText(MAX_EXERCISE_NAME).min(1, 'It needs a name'),
   primaryMuscle: z.enum(MUSCLES),
   secondaryMuscles: z.array(z.enum(MUSCLES)).max(MUSCLES.length),
@@ -103,5 +106,5 @@ export const preferencesSchema = z.object({
   notifyCrew: z.boolean(),
   notifyRivalries: z.boolean(),
   calendarSync: z.boolean(),
-  activeSplitId: z.uuid().nullable(),
+  activeSplitId: idSchema.nullable(),
 });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { RecordEntry } from '@rackmates/core/records/record';
 import { shiftDay } from '@rackmates/core/time/day';
 import { DAY } from '@rackmates/core/time/spans';
@@ -8,9 +7,9 @@ import { deleteWorkout } from '@rackmates/mobile/src/store/history/deleteWorkout
 import { importWorkouts } from '@rackmates/mobile/src/store/history/importWorkouts';
 import { loadAllDigests, loadWorkout } from '@rackmates/mobile/src/store/history/reading';
 import { saveWorkout } from '@rackmates/mobile/src/store/history/saveWorkout';
-import { aCustomExercise } from '../../../core/test/exercises';
+import { aCustomExercise } from '../../../core/test/exerciseBuilders';
 import { aWorkout } from '../../../core/test/builders';
-import { checkSet, endWorkout, liveWorkoutOn, recordsSetBy, withSet } from '../../support/training';
+import { checkSet, endWorkout, liveWorkoutOn, recordsSetBy, withSet } from '../../support/lifting';
 import { pick, type Move, type Turn } from './turn';
 
 const setFact = (workoutId: string, set: SetEntry) => ({ [`set ${workoutId} ${set.id}`]: set.weightKg });
@@ -128,7 +127,7 @@ export const lifterMoves: Record<string, [weight: number, Move]> = {
     2,
     ({ phone, ledger, dice }) => {
       const held = pick([undefined, ...Object.values(phone.state.account.exercises)], dice);
-      const exercise = { ...(held ?? aCustomExercise({ id: randomUUID() })), name: `Lift ${dice}` };
+      const exercise = { ...(held ?? aCustomExercise()), name: `Lift ${dice}` };
       phone.dispatch(saveCustomExercise(exercise));
       ledger.claim(phone, { [`exercise ${exercise.id}`]: exercise.name });
     },

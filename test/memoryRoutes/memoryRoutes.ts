@@ -53,5 +53,5 @@ export function createMemoryRoutes(now: () => number = Date.now) {
     }
   }
 
-  return { adapter, serve, codeFor, signUp, setPremiumUntil, closeLiveWorkouts };
+  return { adapter, serve, clientFor, codeFor, signUp, setPremiumUntil, closeLiveWorkouts };
 }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { findNewRecords } from '@rackmates/core/records/detection';
 import { forgottenEnding } from '@rackmates/core/workouts/forgotten';
 import type { SetEntry, Workout } from '@rackmates/core/workouts/workout';
+import type { LoggedWorkout } from '@rackmates/dev/sampleCrew/training';
+import { importWorkouts } from '@rackmates/mobile/src/store/history/importWorkouts';
 import { saveWorkout } from '@rackmates/mobile/src/store/history/saveWorkout';
 import { selectBests } from '@rackmates/mobile/src/store/records/selectors';
 import { selectRecordsKnown } from '@rackmates/mobile/src/store/sync/selectors';
@@ -49,6 +51,14 @@ export function logWorkout(phone: Phone, ...lifts: Partial<SetEntry>[]): Promise
   for (const lift of lifts) checkSet(phone, lift);
   return endWorkout(phone);
 }
+
+export const importTraining = (phone: Phone, training: LoggedWorkout[]) =>
+  phone.dispatch(
+    importWorkouts({
+      workouts: training.map(({ workout }) => workout),
+      entries: training.flatMap(({ entries }) => entries),
+    }),
+  );
 
 export const withSet = (workout: Workout, setId: string, patch: Partial<SetEntry>): Workout => ({
   ...workout,

@@ -9,19 +9,12 @@ import { loadAccount, type OpenAccount } from '@rackmates/mobile/src/store/loadA
 import { exchangeWithServer } from '@rackmates/mobile/src/store/sync/exchange';
 import { pushImports } from '@rackmates/mobile/src/store/sync/push';
 import { syncRequested } from '@rackmates/mobile/src/store/sync/syncSlice';
-import { getAdapter, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
+import { getAdapter, type AxiosAdapter } from 'axios';
 import { createMemoryKeyValue } from './memoryKeyValue';
+import { working } from './networks';
 
 /** The real server's address, or the in-memory routes. */
 export type Backend = { url?: string; adapter?: AxiosAdapter };
-
-/** Stands between a phone and the backend. `send` hands the request over, as often as it is called. */
-export type Network = (
-  send: () => ReturnType<AxiosAdapter>,
-  request: InternalAxiosRequestConfig,
-) => ReturnType<AxiosAdapter>;
-
-export const workingNetwork: Network = (send) => send();
 
 const never = new Promise<never>(() => {});
 
@@ -41,7 +34,7 @@ export function createPhone(
     clock: createMovableClock(),
     online: createSignal(true),
     foreground: createSignal(true),
-    network: workingNetwork,
+    network: working,
 
     get isRunning() {
       return running !== undefined;

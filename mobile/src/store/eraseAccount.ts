@@ -5,7 +5,7 @@ import { openDisk, plainDocument } from '../storage/disk';
 import { manifestKey } from '../storage/documentStore';
 import type { QueueItem } from './queue/queueItem';
 
-async function releaseQueuedPhotos(services: Services, accountId: string) {
+async function releaseQueuedPhotos(services: Pick<Services, 'keyValue' | 'photos'>, accountId: string) {
   const disk = await openDisk(services.keyValue, accountId);
   for (const { write } of (await disk.read(plainDocument<QueueItem[]>('queue'))) ?? []) {
     if (write.kind === 'post') await releasePost(services, write.post);
@@ -13,7 +13,10 @@ async function releaseQueuedPhotos(services: Services, accountId: string) {
 }
 
 /** Removes all that this device holds for an account, which must be closed. */
-export async function eraseAccount(services: Services, accountId: string): Promise<void> {
+export async function eraseAccount(
+  services: Pick<Services, 'keyValue' | 'photos'>,
+  accountId: string,
+): Promise<void> {
   const { keyValue } = services;
   // Data that cannot be read must still be erasable.
   await releaseQueuedPhotos(services, accountId).catch(() => undefined);

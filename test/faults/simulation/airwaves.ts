@@ -1,6 +1,6 @@
 import type { AxiosResponse, InternalAxiosRequestConfig } from 'axios';
 import { refusedRequest } from '../../memoryRoutes/router';
-import type { Network } from '../../support/phone';
+import type { Network } from '../../support/networks';
 
 interface Flight {
   request: InternalAxiosRequestConfig;

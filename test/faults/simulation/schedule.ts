@@ -4,7 +4,8 @@ import { StorageError } from '@rackmates/mobile/src/storage/StorageError';
 import { fileEndedWorkouts } from '@rackmates/mobile/src/store/history/saveWorkout';
 import fc from 'fast-check';
 import { accountOnServer } from '../../support/accountOnServer';
-import { createPhone, workingNetwork, type Backend, type Phone } from '../../support/phone';
+import { working } from '../../support/networks';
+import { createPhone, type Backend, type Phone } from '../../support/phone';
 import { createAirwaves } from './airwaves';
 import { createLedger } from './ledger';
 import { lifterMoves } from './lifterMoves';
@@ -60,7 +61,7 @@ export async function play(
 
     for (const phone of phones) {
       phone.kill();
-      phone.network = workingNetwork;
+      phone.network = working;
       phone.storage.beforeRead = phone.storage.beforeWrite = () => {};
       await takeTurn(phone, 'finish');
       await takeTurn(phone, 'retryFailed');

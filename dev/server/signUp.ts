@@ -16,18 +16,23 @@ export type NewLifter = Partial<
 >;
 
 /** Goes through the real code flow, and through onboarding unless the account exists. */
-export async function signUp(server: DevServer, lifter: NewLifter = {}): Promise<SignedUp> {
+export async function signUpByCode(
+  baseUrl: string,
+  codeFor: (email: string) => string,
+  lifter: NewLifter = {},
+): Promise<SignedUp> {
   const { handle = `lifter_${randomBytes(5).toString('hex')}`, email = `${handle}@example.com` } = lifter;
   const { displayName = 'Lifter', unit = 'kg', timeZone = 'UTC', bodyWeightKg = null } = lifter;
-  // Seeds and tests sign up more people from one client than the limits allow.
-  await server.context.db.delete(signInAttempts);
-
-  const visitor = createApiClient({ baseUrl: server.url });
+  const visitor = createApiClient({ baseUrl });
   await visitor.call(authRoutes.requestCode, { body: { email } });
-  const { token, me } = await visitor.call(authRoutes.signIn, {
-    body: { email, code: server.inbox.codeFor(email) },
-  });
-  const api = createApiClient({ baseUrl: server.url, token });
+  const { token, me } = await visitor.call(authRoutes.signIn, { body: { email, code: codeFor(email) } });
+  const api = createApiClient({ baseUrl, token });
   const profile = { handle, displayName, unit, timeZone, bodyWeightKg };
   return { token, api, me: me ?? (await api.call(userRoutes.onboard, { body: profile })) };
+}
+
+export async function signUp(server: DevServer, lifter?: NewLifter): Promise<SignedUp> {
+  // Seeds and tests sign up more people from one client than the limits allow.
+  await server.context.db.delete(signInAttempts);
+  return signUpByCode(server.url, server.inbox.codeFor, lifter);
 }

@@ -9,7 +9,7 @@ export interface TestServer extends DevServer {
   databaseUrl: string;
   mediaDir: string;
   /** A second server that shares only the database and the media folder, as another process would. */
-  startPeer: () => Promise<DevServer>;
+  startPeer: (settings?: Partial<Settings>) => Promise<DevServer>;
 }
 
 /** The real server on a database of its own. `close` also closes its peers and drops the data. */
@@ -18,13 +18,13 @@ export async function startTestServer(settings: Partial<Settings> = {}): Promise
   const mediaDir = await mkdtemp(join(tmpdir(), 'rackmates-media-'));
   const running = new Set<DevServer>();
 
-  async function start(): Promise<DevServer> {
+  async function start(own: Partial<Settings> = {}): Promise<DevServer> {
     const server = await startDevServer({
       databaseUrl: database.url,
       port: 0,
       mediaDir,
       timedJobs: false,
-      settings: { DATABASE_POOL_SIZE: 5, REQUESTS_PER_MINUTE: 1_000_000, ...settings },
+      settings: { DATABASE_POOL_SIZE: 5, REQUESTS_PER_MINUTE: 1_000_000, ...settings, ...own },
     });
     running.add(server);
     return {
@@ -40,8 +40,8 @@ export async function startTestServer(settings: Partial<Settings> = {}): Promise
     ...first,
     databaseUrl: database.url,
     mediaDir,
-    async startPeer() {
-      const peer = await start();
+    async startPeer(own) {
+      const peer = await start(own);
       peer.clock.set(first.clock.now());
       return peer;
     },

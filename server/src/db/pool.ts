@@ -7,6 +7,7 @@ const CONNECT_TIMEOUT_MS = 5 * SECOND;
 export function openPool(databaseUrl: string, size: number, onLost: (error: Error) => void): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
+    application_name: 'rackmates',
     max: size,
     min: size,
     keepAlive: true,

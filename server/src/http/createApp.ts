@@ -38,6 +38,10 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound('There is no such route.'), request, reply));
   app.decorateRequest('session');
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('Cache-Control', 'no-store');
+    done();
+  });
 
   await app.register(helmet);
   await app.register(cors, {

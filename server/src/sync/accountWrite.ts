@@ -24,8 +24,11 @@ export const accountWriter =
   (userId, work) =>
     inTransaction(context, async (transaction) => {
       const user = await lockUser(transaction.tx, userId);
+      const now = context.clock.now();
       let { lastStamp } = user;
-      await work({ ...transaction, user, features, now: context.clock.now(), nextStamp: () => ++lastStamp });
+      // Never behind the clock, so that a database restored from a backup reuses no stamp that a device has seen.
+      const nextStamp = () => (lastStamp = Math.max(lastStamp + 1, Math.floor(now)));
+      await work({ ...transaction, user, features, now, nextStamp });
       if (lastStamp > user.lastStamp) {
         await transaction.tx.update(users).set({ lastStamp }).where(eq(users.id, userId));
       }

@@ -1,21 +1,16 @@
 import { defineRoutes } from '@rackmates/core/api/contract';
-import { CODE_LENGTH, emailSchema } from '@rackmates/core/auth/contract';
+import { emailSchema } from '@rackmates/core/auth/contract';
 import type { Feature } from '@rackmates/server/feature';
 import { notFound } from '@rackmates/server/http/Refused';
 import type { Mail, Mailer } from '@rackmates/server/mail/mailer';
 import { z } from 'zod';
+import { codeIn } from './mailedCode';
 
 export interface Inbox extends Mailer {
   /** The newest mail to an address, or to anyone. */
   newest: (to?: string) => Mail | undefined;
   /** The sign-in code in the newest mail to an address. */
   codeFor: (to: string) => string;
-}
-
-export function codeIn(text = ''): string {
-  const code = new RegExp(`\\b\\d{${CODE_LENGTH}}\\b`).exec(text)?.[0];
-  if (!code) throw new Error('No sign-in code has arrived');
-  return code;
 }
 
 export function createInbox(onMail?: (mail: Mail) => void): Inbox {
@@ -39,7 +34,7 @@ const { newestMail } = defineRoutes({
     summary: 'Read the newest mail to an address, or to anyone',
     access: 'public',
     query: z.object({ to: emailSchema.optional() }),
-    reply: z.object({ to: z.string().optional(), subject: z.string(), text: z.string() }),
+    reply: z.object({ to: z.string().optional(), subject: z.string(), text: z.string() }).nullable(),
   },
 });
 
@@ -47,8 +42,9 @@ export const inboxFeature = (inbox: Inbox): Feature => ({
   routes(serve) {
     serve(newestMail, ({ query }) => {
       const mail = inbox.newest(query.to);
+      if (!query.to) return mail ?? null;
       if (!mail) throw notFound('No mail has arrived yet.');
-      return query.to ? { subject: mail.subject, text: mail.text } : mail;
+      return { subject: mail.subject, text: mail.text };
     });
   },
 });

@@ -33,5 +33,6 @@ const SELF_CONTAINED = [
 /** Sync and users come last, because they call the hooks of the others. */
 export function createFeatures(context: Context): Feature[] {
   const features = SELF_CONTAINED.map((create) => create(context));
-  return [...features, syncFeature(context, features), usersFeature(context, features)];
+  const withSync = [...features, syncFeature(context, features)];
+  return [...withSync, usersFeature(context, withSync)];
 }

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -91,15 +92,19 @@ test('replies carry security headers, are not cached, and are closed to other si
 
 test('a backup restores accounts, sessions, workouts and photos, and devices pull on from it', async () => {
   const { api, token } = await deployment.signUp(server);
-  await pushChanges(api, wholeWorkout(aWorkout({ sets: [{ isPr: true }] })));
+  const workout = aWorkout({ sets: [{ isPr: true }] });
+  await pushChanges(api, wholeWorkout(workout));
   const jpeg = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
     .jpeg()
     .toBuffer();
-  const upload = await api.http.postForm(postRoutes.uploadPhoto.url, {
-    photo: new File([jpeg], 'a.jpg', { type: 'image/jpeg' }),
+  const form = new FormData();
+  form.append('photo', new Blob([jpeg], { type: 'image/jpeg' }), 'selfie.jpg');
+  const { imageKey } = (await api.http.post(postRoutes.uploadPhoto.url, form)).data;
+  await api.call(postRoutes.create, {
+    body: { id: randomUUID(), workoutId: workout.id, imageKey, caption: '' },
   });
   const photoFrom = async (client: typeof api) =>
-    (await client.http.get(`/media/${upload.data.imageKey}`, { responseType: 'arraybuffer' })).data;
+    (await client.http.get(`/media/${imageKey}`, { responseType: 'arraybuffer' })).data;
   const [training, photo] = [await pullPage(api), await photoFrom(api)];
 
   const { DATABASE_URL, MEDIA_DIR } = deployment.settings;

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { codeIn } from '@rackmates/dev/server/inbox';
+import { codeIn } from '@rackmates/dev/server/mailedCode';
 import { signUpByCode, type NewLifter } from '@rackmates/dev/server/signUp';
 import { installRelease } from './installRelease';
 import { startMailServer } from './mailServer';

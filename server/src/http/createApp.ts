@@ -38,8 +38,10 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound('There is no such route.'), request, reply));
   app.decorateRequest('session');
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('Cache-Control', 'no-store');
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!reply.hasHeader('Cache-Control')) reply.header('Cache-Control', 'no-store');
+    // Or else a shutdown would wait for the phone to hang up.
+    if (!app.server.listening) reply.header('Connection', 'close');
     done();
   });
 

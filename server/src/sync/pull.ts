@@ -73,9 +73,7 @@ export async function readChanges(
     exerciseSettings: await readExerciseSettings(tx, onPage(exerciseSettings)),
     splits: await readSplits(tx, onPage(splits)),
     entries: await readRecordEntries(tx, onPage(personalRecords)),
-    ...(request.workouts === 'include' && {
-      workouts: await readWorkouts(tx, onPage(workouts)),
-      deletedWorkoutIds: await readDeletedIds(tx, onPage(deletedWorkouts)),
-    }),
+    workouts: request.workouts === 'skip' ? [] : await readWorkouts(tx, onPage(workouts)),
+    deletedWorkoutIds: await readDeletedIds(tx, onPage(deletedWorkouts)),
   };
 }

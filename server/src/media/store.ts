@@ -11,9 +11,9 @@ import { photos } from './tables';
 /** As much of the server as the operator's command has too. */
 export type PhotoStore = Pick<Context, 'db' | 'clock'> & { settings: Pick<Settings, 'MEDIA_DIR'> };
 
-const pathOf = ({ settings }: PhotoStore, key: string) => join(settings.MEDIA_DIR, `${key}.jpg`);
+export const photoPath = ({ settings }: PhotoStore, key: string) => join(settings.MEDIA_DIR, `${key}.jpg`);
 
-export const readPhoto = (store: PhotoStore, key: string): Promise<Buffer> => readFile(pathOf(store, key));
+export const readPhoto = (store: PhotoStore, key: string): Promise<Buffer> => readFile(photoPath(store, key));
 
 export async function storePhoto(
   store: PhotoStore,
@@ -23,7 +23,7 @@ export async function storePhoto(
   const key = randomUUID();
   await store.db.insert(photos).values({ key, ownerId, aspect, heldUntil: store.clock.now() + DAY });
   await mkdir(store.settings.MEDIA_DIR, { recursive: true });
-  await writeFile(pathOf(store, key), jpeg, { flush: true });
+  await writeFile(photoPath(store, key), jpeg, { flush: true });
   return key;
 }
 
@@ -41,5 +41,5 @@ export const sweepPhotos = (store: PhotoStore, ownerId?: string): Promise<void> 
         ),
       )
       .returning({ key: photos.key });
-    for (const { key } of unused) await rm(pathOf(store, key), { force: true });
+    for (const { key } of unused) await rm(photoPath(store, key), { force: true });
   });

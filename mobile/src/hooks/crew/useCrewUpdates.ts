@@ -3,6 +3,7 @@ import { useCheerCache } from '../query/cheers';
 import { useCrewCache } from '../query/crew';
 import { useRefreshFriendships } from '../query/friendships';
 import { usePostCache } from '../query/posts';
+import { useHeartbeat } from './useHeartbeat';
 import { usePushMessages } from './usePushMessages';
 import { useRealtimeEvent, useReconnect } from './useRealtime';
 
@@ -13,6 +14,7 @@ export function useCrewUpdates(): void {
   const posts = usePostCache();
   const refreshFriendships = useRefreshFriendships();
 
+  useHeartbeat();
   usePushMessages();
   useRealtimeEvent('presence:update', ({ userId, presence }) => void crew.setPresence(userId, presence));
   useRealtimeEvent('cheer:received', cheers.add);

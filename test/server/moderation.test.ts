@@ -1,0 +1,83 @@
+import { existsSync } from 'node:fs';
+import { comment, makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
+import { fetchCrew, searchLifters } from '@rackmates/mobile/src/api/crew';
+import { fetchFeed, fetchPost } from '@rackmates/mobile/src/api/posts';
+import { sendReport } from '@rackmates/mobile/src/api/reports';
+import { photoPath } from '@rackmates/server/media/store';
+import { readCommand } from '@rackmates/server/moderation/command';
+import { reports } from '@rackmates/server/moderation/tables';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { liftersNamed } from '../support/lifters';
+import { trainAndPost } from '../support/posting';
+import { beat } from '../support/presence';
+import { refusalOf } from '../support/refusalOf';
+import { startTestServer, type TestServer } from '../support/testServer';
+
+let server: TestServer;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+let ada, bo, cy, post;
+beforeEach(async () => {
+  await server.context.db.delete(reports);
+  [ada, bo, cy] = await liftersNamed(server, 'Ada', 'Bo', 'Cy');
+  await makeFriends(ada, bo, cy);
+  post = await trainAndPost(ada, 'Buy pills\u001b[2J');
+});
+
+const report = ({ api }, kind, targetId) => sendReport(api, { kind, targetId, reason: 'spam' });
+const operate = (...words: string[]) => readCommand(words)(server.context);
+const firstOpenReport = async () => (await operate('list')).split(' ')[0];
+const postsSeenBy = async ({ api }) => (await fetchFeed(api)).posts.length;
+
+test('a reported post or comment vanishes for its reporter alone', async () => {
+  await report(ada, 'comment', await comment(cy, post.id, 'Rude'));
+  await report(bo, 'post', post.id);
+  await report(bo, 'post', post.id);
+
+  expect([await postsSeenBy(bo), await postsSeenBy(cy)]).toEqual([0, 1]);
+  expect(await fetchPost(bo.api, post.id)).toBeNull();
+  expect(await fetchPost(ada.api, post.id)).toMatchObject({ post: { commentCount: 0 }, comments: [] });
+  expect((await fetchPost(cy.api, post.id)).comments).toHaveLength(1);
+});
+
+test('a reported person’s posts are hidden from the reporter until the report is closed', async () => {
+  await report(bo, 'person', ada.me.id);
+  expect(await postsSeenBy(bo)).toBe(0);
+
+  await expect(operate('remove', await firstOpenReport())).rejects.toThrow('is about a person');
+  await operate('close', await firstOpenReport());
+  expect(await postsSeenBy(bo)).toBe(1);
+});
+
+test('the operator lists reports, and removes a post with its photo for everyone', async () => {
+  await report(bo, 'post', post.id);
+  await report(cy, 'post', post.id);
+  const photo = photoPath(server.context, post.imageKey);
+  expect(await operate('list')).toContain(
+    `post  @${ada.me.handle}  spam  reported by @${bo.me.handle}\n    "Buy pills\\u001b[2J"\n    ${photo}`,
+  );
+
+  await operate('remove', await firstOpenReport());
+  expect([await postsSeenBy(ada), existsSync(photo)]).toEqual([0, false]);
+  expect(await operate('list')).toBe('No report is open.');
+});
+
+test('a suspended account is signed out and vanishes, until it is reinstated', async () => {
+  await beat(ada);
+  await operate('suspend', `@${ada.me.handle}`);
+  expect(await refusalOf(fetchCrew(ada.api))).toMatchObject({ status: 401 });
+  expect(await fetchCrew(bo.api)).toMatchObject({ friends: [], training: [] });
+  expect([await postsSeenBy(bo), await searchLifters(bo.api, ada.me.handle)]).toEqual([0, []]);
+
+  await operate('reinstate', ada.me.handle);
+  expect(await postsSeenBy(bo)).toBe(1);
+});
+
+test('the operator is told of a slip', async () => {
+  expect(() => readCommand(['remove'])).toThrow('Usage');
+  await expect(operate('remove', 'abc')).rejects.toThrow('There is no report abc.');
+  await expect(operate('suspend', 'ghost')).rejects.toThrow('Nobody has the handle @ghost.');
+});

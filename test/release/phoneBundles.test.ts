@@ -1,0 +1,37 @@
+import { expoEnvironment } from '@rackmates/dev/server/expoEnvironment';
+import { execFile } from 'node:child_process';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+let output;
+
+beforeAll(async () => {
+  output = await mkdtemp(join(tmpdir(), 'rackmates-bundles-'));
+  // Minifying and compiling to bytecode add minutes and change nothing about what goes in.
+  const command = 'expo export --platform ios --platform android --source-maps --no-minify --no-bytecode';
+  await promisify(execFile)('npx', [...command.split(' '), '--output-dir', output], {
+    cwd: join(import.meta.dirname, '../../mobile'),
+    env: { ...expoEnvironment, NODE_ENV: 'production', EXPO_PUBLIC_API_URL: 'https://rackmates.invalid' },
+  });
+}, 900_000);
+
+afterAll(() => rm(output, { recursive: true }));
+
+const readJson = async (path) => JSON.parse(await readFile(join(output, path), 'utf8'));
+
+test.each(['ios', 'android'])(
+  'the production %s bundle holds nothing from dev, test or the server',
+  async (platform) => {
+    const { fileMetadata } = await readJson('metadata.json');
+    const { sources } = await readJson(`${fileMetadata[platform].bundle}.map`);
+    const ours = sources.filter((source) => /\.tsx?$/.test(source) && !source.includes('node_modules'));
+
+    expect(ours).toContain('/mobile/src/services/billing/storeBilling.ts');
+    expect(
+      ours.filter((source) => !/^\/(mobile|core\/src)\//.test(source) || source.includes('.test.')),
+    ).toEqual([]);
+  },
+);

@@ -17,7 +17,7 @@ function HandleField({ form: { control } }: { form: ProfileForm }) {
       label="Handle"
       autoCapitalize="none"
       autoCorrect={false}
-      autoComplete="username-new"
+      autoComplete="off"
       leading={<Text color="soft">@</Text>}
       trailing={available && <Icon name="checkmark-circle" color="gain" />}
       error={available === false ? `@${normalHandle(typed)} is taken` : malformed?.message}

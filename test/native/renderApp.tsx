@@ -1,0 +1,40 @@
+import { createEmitterRealtime } from '@rackmates/dev/app/standIns/emitterRealtime';
+import { standInServices } from '@rackmates/dev/app/standInServices';
+import { App } from '@rackmates/mobile/src/App';
+import { DeviceDatePicker } from '@rackmates/mobile/src/services/datePicker/DeviceDatePicker';
+import { createSignal } from '@rackmates/mobile/src/services/signals/signal';
+import { saveSession } from '@rackmates/mobile/src/storage/savedSession';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { createMemoryKeyValue } from '../support/memoryKeyValue';
+
+configure({ asyncUtilTimeout: 60_000 });
+
+/** The whole app on a new phone, talking to the in-memory routes. */
+export async function renderApp(routes, lifter = null) {
+  const keychain = createMemoryKeyValue();
+  const secrets = { read: keychain.getItem, write: keychain.setItem, erase: keychain.removeItem };
+  if (lifter) await saveSession(secrets, lifter);
+  const { realtime, emit } = createEmitterRealtime();
+  const services = {
+    ...standInServices,
+    apiUrl: 'https://rackmates.invalid',
+    http: routes.adapter,
+    realtime,
+    now: Date.now,
+    newId: randomUUID,
+    keyValue: createMemoryKeyValue(),
+    secrets,
+    online: createSignal(true),
+    foreground: createSignal(true),
+    DatePicker: DeviceDatePicker,
+  };
+  render(<App services={services} />);
+  return { emit };
+}
+
+export async function press(...names) {
+  for (const name of names) fireEvent.press((await screen.findAllByLabelText(name))[0]);
+}
+
+export const type = async (name, text) => fireEvent.changeText(await screen.findByLabelText(name), text);

@@ -10,7 +10,8 @@ const DATABASE_IN_URL = /^(\w+:\/\/[^/?]*)\/?([^?]*)/;
 /** `DATABASE_URL`, or else the local server as psql would reach it: its socket, and the user's own role. */
 export function configuredDatabaseUrl(): string {
   if (existsSync('.env')) process.loadEnvFile();
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER } = process.env;
+  const environment: NodeJS.Dict<string> = process.env;
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER } = environment;
   if (DATABASE_URL) return DATABASE_URL;
   const socketFolder = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.${PGPORT}`));
   const address = {

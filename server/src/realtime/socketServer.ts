@@ -67,7 +67,7 @@ export function createSocketServer({ server, log }: FastifyInstance, db: Databas
       });
     },
     /** Catches a suspension, and a sign-out that this process missed while PostgreSQL was away. */
-    async dropEndedSessions() {
+    dropEndedSessions: async () => {
       const sockets = [...io.sockets.sockets.values()];
       const open = await stillOpen(
         db,

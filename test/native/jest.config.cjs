@@ -15,7 +15,7 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': [transformer, { caller, presets: ['babel-preset-expo'] }],
+      '\\.m?[jt]sx?$': [transformer, { caller, presets: ['babel-preset-expo'] }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],

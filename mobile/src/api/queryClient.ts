@@ -1,5 +1,5 @@
 import { DAY, SECOND } from '@rackmates/core/time/spans';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import { ApiError } from './ApiError';
 
 /** How long a server read is kept for offline use. */
@@ -8,6 +8,9 @@ const RETRIES = 2;
 
 const isRefused = (error: unknown) =>
   error instanceof ApiError && error.status !== null && error.status < 500;
+
+/** A read whose last refresh failed is kept too, since that is when it is needed. `gcTime: 0` opts out. */
+export const isWorthKeeping = (query: Query): boolean => query.state.data !== undefined && query.gcTime > 0;
 
 export const createQueryClient = () =>
   new QueryClient({

@@ -1,7 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { Provider } from 'react-redux';
-import { CACHE_LIFE } from '../api/queryClient';
+import { CACHE_LIFE, isWorthKeeping } from '../api/queryClient';
 import { CheerBanner } from '../components/crew/CheerBanner';
 import { RealtimeProvider } from '../components/crew/RealtimeProvider';
 import { ApiContext } from '../hooks/useApi';
@@ -21,8 +21,7 @@ export function SignedIn({ session: { api, store, queryClient, persister } }: { 
             maxAge: CACHE_LIFE,
             // Replies can change shape between releases, and the server has them all.
             buster: Constants.expoConfig?.version,
-            // By default a read whose last refresh failed is dropped, just when it is needed offline.
-            dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+            dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
           }}
         >
           <RealtimeProvider>

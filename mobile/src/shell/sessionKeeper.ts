@@ -15,7 +15,6 @@ async function openSession(services: Services, { token, me, isNew }: Session, on
   const queryClient = createQueryClient();
   const cache = openQueryCache(services.keyValue, me.id);
   return {
-    accountId: me.id,
     api,
     store: account.store,
     queryClient,
@@ -38,6 +37,7 @@ export type SessionState =
 /** Opens and closes accounts one step at a time, so that two are never open together. */
 export function createSessionKeeper(services: Services, onChange: (state: SessionState) => void) {
   let current: OpenSession | undefined;
+  let lastAccountId: string | undefined;
   let steps = Promise.resolve();
 
   const inTurn = (step: () => Promise<void>) =>
@@ -60,6 +60,7 @@ export function createSessionKeeper(services: Services, onChange: (state: Sessio
   async function open(session: Session | null) {
     await closeCurrent();
     if (!session) return onChange({ status: 'signedOut' });
+    lastAccountId = session.me.id;
     // A refusal can arrive late, for a session that has since been replaced.
     const endIfCurrent = async () => (current?.api.token === session.token ? end('refused') : undefined);
     current = await openSession(services, session, () => void inTurn(endIfCurrent));
@@ -72,10 +73,10 @@ export function createSessionKeeper(services: Services, onChange: (state: Sessio
       inTurn(async () => {
         const ending = current;
         await end('signedOut');
-        if (!ending) return;
-        if (erase) return eraseAccount(services, ending.accountId);
+        // Deleting an account kills its token, so a refusal may have closed the session already.
+        if (erase && lastAccountId) return eraseAccount(services, lastAccountId);
         // Signing out works offline too: the token is gone from this phone either way.
-        revokeSession(ending.api).catch(() => undefined);
+        if (ending) revokeSession(ending.api).catch(() => undefined);
       }),
   };
 

@@ -36,6 +36,8 @@ export const boardRoutes = defineRoutes({
     url: '/board/workouts/:workoutId',
     summary: 'Tell whom a workout of yours took you past; `impact` is null until it has arrived, finished',
     params: z.object({ workoutId: z.uuid() }),
-    reply: z.object({ impact: z.object({ rank: z.int(), passed: z.array(lifterSchema) }).nullable() }),
+    reply: z.object({
+      impact: z.object({ rank: z.int(), people: z.int(), passed: z.array(lifterSchema) }).nullable(),
+    }),
   },
 });

@@ -1,3 +1,5 @@
+import type { Muscle } from '../exercises/exercise';
+import { MUSCLE_LABELS } from '../exercises/labels';
 import { HOUR } from '../time/spans';
 
 export const METRICS = ['sessions', 'volume', 'muscle'] as const;
@@ -23,3 +25,8 @@ export const isOpen = ({ state }: { state: RivalryState }): boolean => OPEN_STAT
 /** When an open rivalry closes by itself: cancelled if still pending, and otherwise ended. */
 export const dueAt = (rivalry: { state: RivalryState; startAt: number; endAt: number }): number =>
   rivalry.state === 'pending' ? rivalry.startAt : rivalry.endAt;
+
+export function rivalryTitle({ metric, muscle }: { metric: Metric; muscle: Muscle | null }): string {
+  if (muscle) return `${MUSCLE_LABELS[muscle]} rivalry`;
+  return metric === 'sessions' ? 'Sessions rivalry' : 'Volume rivalry';
+}

@@ -1,5 +1,65 @@
-// SEED
+import { rivalryRoutes } from '@rackmates/core/rivalries/contract';
+import { SECOND } from '@rackmates/core/time/spans';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
+import { exportRivalries } from './accountExport';
+import { removeCards } from './cards';
+import { markRead, requireMember, sendText } from './chat';
+import { closeDueRivalries } from './closing';
+import { createRivalry } from './creation';
+import { cancel, join, leave, withdrawEverywhere } from './joining';
+import { readPage } from './messages';
+import { listRivalries, readRivalry } from './queries';
+import { followWorkout } from './training';
 
-export const rivalriesFeature = (_context: Context): Feature => ({});
+export const rivalriesFeature = (context: Context): Feature => ({
+  routes(serve) {
+    const { db } = context;
+
+    // A request that comes between a deadline and the job closes the rivalry itself, so none is ever seen overdue.
+    serve(rivalryRoutes.list, async ({ user }) => {
+      await closeDueRivalries(context, user.id);
+      return listRivalries(db, user.id);
+    });
+
+    serve(rivalryRoutes.read, async ({ user, params }) => {
+      await closeDueRivalries(context, user.id);
+      return readRivalry(db, user.id, params.rivalryId);
+    });
+
+    serve(rivalryRoutes.leave, async ({ user, params }) => {
+      await closeDueRivalries(context, user.id);
+      await leave(context, user.id, params.rivalryId);
+    });
+
+    serve(rivalryRoutes.create, async ({ user, body }) => {
+      await createRivalry(context, user.id, body);
+      return readRivalry(db, user.id, body.id);
+    });
+
+    serve(rivalryRoutes.join, async ({ user, params }) => {
+      await join(context, user.id, params.rivalryId);
+      return readRivalry(db, user.id, params.rivalryId);
+    });
+
+    serve(rivalryRoutes.cancel, ({ user, params }) => cancel(context, user.id, params.rivalryId));
+
+    serve(rivalryRoutes.messages, async ({ user, params, query }) => {
+      await requireMember(db, user.id, params.rivalryId);
+      return readPage(db, user.id, params.rivalryId, query.before);
+    });
+
+    serve(rivalryRoutes.send, ({ user, params, body }) => sendText(context, user, params.rivalryId, body));
+
+    serve(rivalryRoutes.markRead, async ({ user, params, body }) => {
+      await requireMember(db, user.id, params.rivalryId);
+      await markRead(db, user.id, params.rivalryId, body.position);
+    });
+  },
+
+  jobs: [{ name: 'close due rivalries', everyMs: 5 * SECOND, run: () => closeDueRivalries(context) }],
+  onWorkoutChanged: (change, transaction) => followWorkout(context, change, transaction),
+  beforeWorkoutDeleted: (workoutId, transaction) => removeCards(context, transaction, workoutId),
+  beforeAccountDeleted: (user, transaction) => withdrawEverywhere(context, user.id, transaction),
+  exportAccount: exportRivalries,
+});

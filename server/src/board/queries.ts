@@ -1,0 +1,66 @@
+import { rankBoard } from '@rackmates/core/board/board';
+import type { BoardRow } from '@rackmates/core/board/contract';
+import type { BoardWeek } from '@rackmates/core/board/week';
+import { and, eq, gt, gte, lt, lte, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { friendsOf } from '../friends/visibility';
+import { lifterColumns, toLifter } from '../users/lifter';
+import { users } from '../users/tables';
+import { workouts } from '../workouts/tables';
+
+const started = workouts.countedStartedAt;
+
+const xpWhere = (condition: SQL) =>
+  sql<number>`coalesce(sum(${workouts.xpEarned}) filter (where ${condition}), 0)::int`;
+
+export async function readBoard(db: Database, viewerId: string, week: BoardWeek): Promise<BoardRow[]> {
+  const friends = friendsOf(db, viewerId);
+  const people = db
+    .select({ id: users.id, since: users.createdAt })
+    .from(users)
+    .where(eq(users.id, viewerId))
+    .unionAll(db.select({ id: friends.id, since: friends.since }).from(friends))
+    .as('people');
+  const thisWeek = gte(started, week.startsAt);
+  const totals = db
+    .select({
+      xp: xpWhere(thisWeek).as('week_xp'),
+      workouts: sql<number>`(count(*) filter (where ${thisWeek}))::int`.as('week_workouts'),
+      xpLastWeek: xpWhere(lte(started, week.samePointLastWeek)).as('last_week_xp'),
+    })
+    .from(workouts)
+    .where(
+      and(
+        eq(workouts.userId, users.id),
+        gte(started, week.lastWeekStartsAt),
+        lt(started, week.endsAt),
+        gt(workouts.xpEarned, 0),
+      ),
+    )
+    .as('totals');
+  const rows = await db
+    .select({
+      lifter: lifterColumns,
+      since: people.since,
+      xp: totals.xp,
+      workouts: totals.workouts,
+      xpAtSamePointLastWeek: totals.xpLastWeek,
+    })
+    .from(people)
+    .innerJoin(users, eq(users.id, people.id))
+    .crossJoinLateral(totals)
+    .orderBy(sql`${users.id} <> ${viewerId}`, users.displayName, users.id);
+  return rankBoard(
+    rows.map((row) => ({ ...row, lifter: toLifter(row.lifter) })),
+    week,
+  );
+}
+
+/** What one of a lifter's own workouts put on the board, if anything. */
+export async function findEarning(db: Database, userId: string, workoutId: string) {
+  const [earning] = await db
+    .select({ xp: workouts.xpEarned, startedAt: started })
+    .from(workouts)
+    .where(and(eq(workouts.id, workoutId), eq(workouts.userId, userId), gt(workouts.xpEarned, 0)));
+  return earning;
+}

@@ -1,3 +1,4 @@
+import { rivalryRoutes } from '@rackmates/core/rivalries/contract';
 import type { ApiClient } from './client';
 
 export interface QueuedMessage {
@@ -6,4 +7,5 @@ export interface QueuedMessage {
   body: string;
 }
 
-export async function deliverMessage(_api: ApiClient, _message: QueuedMessage): Promise<void> {} // SEED
+export const deliverMessage = (api: ApiClient, { rivalryId, id, body }: QueuedMessage) =>
+  api.call(rivalryRoutes.send, { params: { rivalryId }, body: { id, body } });

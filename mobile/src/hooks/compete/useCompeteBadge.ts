@@ -1,3 +1,7 @@
+import { useRivalries } from '../query/rivalries';
+
+/** Invitations to answer, and chats with something unread. */
 export function useCompeteBadge(): number {
-  return 0; // SEED
+  const { data: rivalries = [] } = useRivalries();
+  return rivalries.filter(({ myStatus, unread }) => myStatus === 'invited' || unread > 0).length;
 }

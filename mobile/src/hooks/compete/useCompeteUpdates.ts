@@ -1,3 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useRealtime, useRealtimeEvent, useReconnect } from '../crew/useRealtime';
+import { useMe } from '../data/account';
+import { useOnDelivered } from '../data/queue';
+import { refreshBoard } from '../query/board';
+import { patchRivalry, refreshRivalries } from '../query/rivalries';
+import { receiveMessage, refreshChats } from '../query/rivalryChat';
+
+/** Keeps the board, the rivalries and their chats current, whichever screen is open. */
 export function useCompeteUpdates(): void {
-  return; // SEED
+  const client = useQueryClient();
+  const { connected } = useRealtime();
+  const me = useMe();
+  const refreshAll = () => {
+    refreshBoard(client);
+    refreshRivalries(client);
+    refreshChats(client);
+  };
+
+  useReconnect(refreshAll);
+  useRealtimeEvent('crew:changed', refreshAll);
+  useRealtimeEvent('board:changed', () => refreshBoard(client));
+  useRealtimeEvent('rivalry:standings', ({ rivalryId, standings }) =>
+    patchRivalry(client, rivalryId, () => ({ standings })),
+  );
+  useRealtimeEvent('rivalry:changed', () => {
+    refreshRivalries(client);
+    refreshChats(client);
+  });
+  useRealtimeEvent('rivalry:message', (message) => {
+    receiveMessage(client, message);
+    if (message.author.id !== me.id) refreshRivalries(client);
+  });
+  // With the socket down, nothing announces what the lifter's own writes have changed.
+  useOnDelivered(({ kind }) => {
+    if (!connected.current() && ['workout', 'deletion', 'message'].includes(kind)) refreshAll();
+  });
 }

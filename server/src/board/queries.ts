@@ -1,9 +1,9 @@
 import { rankBoard } from '@rackmates/core/board/board';
 import type { BoardRow } from '@rackmates/core/board/contract';
 import type { BoardWeek } from '@rackmates/core/board/week';
-import { and, eq, gt, gte, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { friendsOf } from '../friends/visibility';
+import { friendsOf, inCrewOf } from '../friends/visibility';
 import { lifterColumns, toLifter } from '../users/lifter';
 import { users } from '../users/tables';
 import { workouts } from '../workouts/tables';
@@ -15,12 +15,6 @@ const xpWhere = (condition: SQL) =>
 
 export async function readBoard(db: Database, viewerId: string, week: BoardWeek): Promise<BoardRow[]> {
   const friends = friendsOf(db, viewerId);
-  const people = db
-    .select({ id: users.id, since: users.createdAt })
-    .from(users)
-    .where(eq(users.id, viewerId))
-    .unionAll(db.select({ id: friends.id, since: friends.since }).from(friends))
-    .as('people');
   const thisWeek = gte(started, week.startsAt);
   const totals = db
     .select({
@@ -41,17 +35,19 @@ export async function readBoard(db: Database, viewerId: string, week: BoardWeek)
   const rows = await db
     .select({
       lifter: lifterColumns,
-      since: people.since,
+      friendSince: friends.since,
+      createdAt: users.createdAt,
       xp: totals.xp,
       workouts: totals.workouts,
       xpAtSamePointLastWeek: totals.xpLastWeek,
     })
-    .from(people)
-    .innerJoin(users, eq(users.id, people.id))
+    .from(users)
+    .leftJoin(friends, eq(friends.id, users.id))
     .crossJoinLateral(totals)
+    .where(and(inCrewOf(db, viewerId, users.id), isNull(users.suspendedAt)))
     .orderBy(sql`${users.id} <> ${viewerId}`, users.displayName, users.id);
   return rankBoard(
-    rows.map((row) => ({ ...row, lifter: toLifter(row.lifter) })),
+    rows.map((row) => ({ ...row, lifter: toLifter(row.lifter), since: row.friendSince ?? row.createdAt })),
     week,
   );
 }

@@ -1,8 +1,8 @@
 import type { RivalryMessage } from '@rackmates/core/rivalries/contract';
 import { rivalryTitle } from '@rackmates/core/rivalries/rivalry';
 import type { Context } from '../context';
-import { blockedIds } from '../friends/visibility';
 import { readMembers, standingsOf, userIdsOf } from './members';
+import { readersOf } from './messages';
 import type { RivalryRow } from './tables';
 
 export function push(
@@ -36,13 +36,9 @@ export async function announceMessage(
   message: RivalryMessage,
   notice?: string,
 ) {
-  const authorId = message.author.id;
-  const [members, blocked] = await Promise.all([
-    readMembers(context.db, rivalry.id),
-    blockedIds(context.db, authorId),
-  ]);
-  const readers = userIdsOf(members, 'joined').filter((id) => !blocked.includes(id));
+  const members = await readMembers(context.db, rivalry.id);
+  const readers = await readersOf(context.db, message.id, userIdsOf(members, 'joined'));
   context.realtime.emit(readers, 'rivalry:message', message);
-  const others = readers.filter((id) => id !== authorId);
+  const others = readers.filter((id) => id !== message.author.id);
   if (notice !== undefined) push(context, rivalry, others, notice);
 }

@@ -10,7 +10,7 @@ import { createRivalry } from './creation';
 import { cancel, join, leave, withdrawEverywhere } from './joining';
 import { readPage } from './messages';
 import { listRivalries, readRivalry } from './queries';
-import { followWorkout } from './training';
+import { followWorkout, rescore } from './training';
 
 export const rivalriesFeature = (context: Context): Feature => ({
   routes(serve) {
@@ -59,6 +59,9 @@ export const rivalriesFeature = (context: Context): Feature => ({
 
   jobs: [{ name: 'close due rivalries', everyMs: 5 * SECOND, run: () => closeDueRivalries(context) }],
   onWorkoutChanged: (change, transaction) => followWorkout(context, change, transaction),
+  async onExercisesChanged(user, transaction) {
+    await rescore(context, user.id, transaction);
+  },
   beforeWorkoutDeleted: (workoutId, transaction) => removeCards(context, transaction, workoutId),
   beforeAccountDeleted: (user, transaction) => withdrawEverywhere(context, user.id, transaction),
   exportAccount: exportRivalries,

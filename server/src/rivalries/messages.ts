@@ -19,6 +19,17 @@ const readableBy = (viewerId: string) =>
     notReported(viewerId, 'message', rivalryMessages.id, rivalryMessages.userId),
   );
 
+/** Those of these lifters from whom a line is not hidden. */
+export async function readersOf(db: Database, messageId: string, userIds: string[]): Promise<string[]> {
+  if (userIds.length === 0) return [];
+  const checks = sql.join(userIds.map(readableBy), sql`, `);
+  const [line] = await db
+    .select({ isReadable: sql<boolean[]>`array[${checks}]` })
+    .from(rivalryMessages)
+    .where(eq(rivalryMessages.id, messageId));
+  return userIds.filter((_, index) => line?.isReadable[index]);
+}
+
 /** A column for a query that joins the viewer's row of `rivalryMembers`. */
 export function unreadCount(db: Database, viewerId: string) {
   const unread = db

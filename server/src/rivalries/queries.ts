@@ -1,6 +1,6 @@
 import type { Rivalry } from '@rackmates/core/rivalries/contract';
 import { isOpen, OPEN_STATES } from '@rackmates/core/rivalries/rivalry';
-import { and, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { notBlocked } from '../friends/visibility';
 import { notFound } from '../http/Refused';
@@ -21,7 +21,11 @@ const shownTo = (viewerId: string) =>
     eq(rivalryMembers.userId, viewerId),
     or(
       eq(rivalryMembers.status, 'joined'),
-      and(eq(rivalryMembers.status, 'invited'), stillOpen(), notBlocked(viewerId, rivalries.creatorId)),
+      and(
+        eq(rivalryMembers.status, 'invited'),
+        stillOpen(),
+        or(isNull(rivalries.creatorId), notBlocked(viewerId, rivalries.creatorId)),
+      ),
     ),
   );
 

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { Header, Screen, Segments } from '../../components/ui';
 import { useCompeteBadge } from '../../hooks/compete/useCompeteBadge';
-import type { TabParams } from '../../navigation/routes';
+import type { TabParams } from '../../navigation/tabParams';
 import { WeeklyBoard } from './board/WeeklyBoard';
 import { NewRivalryButton } from './NewRivalryButton';
 import { RivalryList } from './rivalries/RivalryList';

@@ -13,7 +13,7 @@ export function useLineMenu({ id, author }: Line): () => void {
   const showMenu = useMenu();
   const report = useReport();
   const block = useBlock();
-  const hideIf = (done: boolean) => done && refreshChats(client);
+  const hide = () => refreshChats(client);
   return () =>
     showMenu({
       title: author.displayName,
@@ -27,9 +27,14 @@ export function useLineMenu({ id, author }: Line): () => void {
         {
           label: 'Report message',
           icon: 'flag-outline',
-          onPress: () => report({ kind: 'message', targetId: id }, author).then(hideIf),
+          onPress: () => report({ kind: 'message', targetId: id }, author, hide),
         },
-        { label: 'Block', icon: 'ban-outline', destructive: true, onPress: () => block(author).then(hideIf) },
+        {
+          label: 'Block',
+          icon: 'ban-outline',
+          destructive: true,
+          onPress: async () => (await block(author)) && hide(),
+        },
       ],
     });
 }

@@ -8,7 +8,7 @@ import { lockUser } from '../users/profiles';
 import { announceChange, push } from './announce';
 import { callOff } from './closing';
 import { membership, readMembers, userIdsOf } from './members';
-import { lockRivalry, noSuchRivalry } from './queries';
+import { lockRivalriesOf, lockRivalry, noSuchRivalry } from './queries';
 import { recount } from './scores';
 import { rivalries, rivalryMembers, type RivalryRow } from './tables';
 

@@ -8,6 +8,9 @@ CREATE TYPE "public"."friendship_status" AS ENUM('pending', 'accepted', 'decline
 CREATE TYPE "public"."report_kind" AS ENUM('post', 'comment', 'message', 'person');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('harassment', 'sexual', 'violence', 'spam', 'impersonation', 'other');--> statement-breakpoint
 CREATE TYPE "public"."record_kind" AS ENUM('max_weight', 'est_1rm', 'max_reps');--> statement-breakpoint
+CREATE TYPE "public"."rivalry_member_status" AS ENUM('invited', 'joined', 'left');--> statement-breakpoint
+CREATE TYPE "public"."rivalry_metric" AS ENUM('sessions', 'volume', 'muscle');--> statement-breakpoint
+CREATE TYPE "public"."rivalry_state" AS ENUM('pending', 'active', 'ended', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."unit" AS ENUM('kg', 'lb');--> statement-breakpoint
 CREATE TYPE "public"."set_label" AS ENUM('warmup', 'drop', 'failure');--> statement-breakpoint
 CREATE TYPE "public"."workout_state" AS ENUM('live', 'finished', 'discarded');--> statement-breakpoint
@@ -180,6 +183,46 @@ CREATE TABLE "personal_records" (
 	CONSTRAINT "personal_records_weight_range" CHECK ("personal_records"."weight_kg" between 0 and 1000)
 );
 --> statement-breakpoint
+CREATE TABLE "rivalries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"creator_id" uuid,
+	"metric" "rivalry_metric" NOT NULL,
+	"muscle" "muscle",
+	"state" "rivalry_state" DEFAULT 'pending' NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone NOT NULL,
+	"last_position" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "rivalries_muscle_with_its_metric" CHECK (("rivalries"."metric" = 'muscle') = ("rivalries"."muscle" is not null)),
+	CONSTRAINT "rivalries_end_after_start" CHECK ("rivalries"."start_at" < "rivalries"."end_at")
+);
+--> statement-breakpoint
+CREATE TABLE "rivalry_members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"rivalry_id" uuid NOT NULL,
+	"user_id" uuid,
+	"status" "rivalry_member_status" NOT NULL,
+	"score" numeric(18, 6) DEFAULT 0 NOT NULL,
+	"final_rank" integer,
+	"read_position" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "rivalry_members_once" UNIQUE("rivalry_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rivalry_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"rivalry_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"body" text,
+	"workout_id" uuid,
+	"margin_before" numeric(18, 6) DEFAULT 0 NOT NULL,
+	"gain" numeric(18, 6) DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "rivalry_messages_in_order" UNIQUE("rivalry_id","position"),
+	CONSTRAINT "rivalry_messages_one_card" UNIQUE("workout_id","rivalry_id"),
+	CONSTRAINT "rivalry_messages_text_or_card" CHECK (num_nonnulls("rivalry_messages"."body", "rivalry_messages"."workout_id") = 1),
+	CONSTRAINT "rivalry_messages_body_length" CHECK (char_length("rivalry_messages"."body") between 1 and 500)
+);
+--> statement-breakpoint
 CREATE TABLE "split_days" (
 	"user_id" uuid NOT NULL,
 	"split_id" uuid NOT NULL,
@@ -318,6 +361,12 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_workout_id_workouts_id_fk" FOREIGN KEY
 ALTER TABLE "posts" ADD CONSTRAINT "posts_image_key_photos_key_fk" FOREIGN KEY ("image_key") REFERENCES "public"."photos"("key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence" ADD CONSTRAINT "presence_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "personal_records" ADD CONSTRAINT "personal_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rivalries" ADD CONSTRAINT "rivalries_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rivalry_members" ADD CONSTRAINT "rivalry_members_rivalry_id_rivalries_id_fk" FOREIGN KEY ("rivalry_id") REFERENCES "public"."rivalries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rivalry_members" ADD CONSTRAINT "rivalry_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rivalry_messages" ADD CONSTRAINT "rivalry_messages_rivalry_id_rivalries_id_fk" FOREIGN KEY ("rivalry_id") REFERENCES "public"."rivalries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rivalry_messages" ADD CONSTRAINT "rivalry_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rivalry_messages" ADD CONSTRAINT "rivalry_messages_workout_id_workouts_id_fk" FOREIGN KEY ("workout_id") REFERENCES "public"."workouts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "split_days" ADD CONSTRAINT "split_days_user_id_split_id_splits_user_id_id_fk" FOREIGN KEY ("user_id","split_id") REFERENCES "public"."splits"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "splits" ADD CONSTRAINT "splits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_receipts" ADD CONSTRAINT "sync_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -342,6 +391,11 @@ CREATE INDEX "posts_by_author" ON "posts" USING btree ("user_id","position");-->
 CREATE INDEX "posts_by_workout" ON "posts" USING btree ("workout_id");--> statement-breakpoint
 CREATE INDEX "personal_records_by_stamp" ON "personal_records" USING btree ("user_id","stamp");--> statement-breakpoint
 CREATE INDEX "personal_records_by_workout" ON "personal_records" USING btree ("workout_id");--> statement-breakpoint
+CREATE INDEX "rivalries_by_creator" ON "rivalries" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "rivalries_pending" ON "rivalries" USING btree ("start_at") WHERE "rivalries"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "rivalries_active" ON "rivalries" USING btree ("end_at") WHERE "rivalries"."state" = 'active';--> statement-breakpoint
+CREATE INDEX "rivalry_members_by_user" ON "rivalry_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "rivalry_messages_by_author" ON "rivalry_messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sync_receipts_by_age" ON "sync_receipts" USING btree ("applied_at");--> statement-breakpoint
 CREATE INDEX "deleted_workouts_by_stamp" ON "deleted_workouts" USING btree ("user_id","stamp");--> statement-breakpoint
 CREATE INDEX "workouts_by_stamp" ON "workouts" USING btree ("user_id","stamp");--> statement-breakpoint

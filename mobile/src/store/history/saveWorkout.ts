@@ -25,8 +25,10 @@ export const saveLoadedWorkout =
     const { open } = getState().history;
     const isOpen = workout.state === 'live' || workout.id in open;
     const held = isOpen ? open[workout.id] : (findWorkout(getState().history, workout.id) ?? undefined);
-    const change = workoutEdit(workout, entries, base ?? held);
-    if (changeSize(change) === 0) return;
+    const before = base ?? held;
+    // A new workout edits no field, so that it cannot undo another phone's edit even if it is sent late.
+    const change = workoutEdit(workout, entries, before ?? { ...workout, sets: [] });
+    if (before && changeSize(change) === 0) return;
     dispatch(queueChange(change));
     if (entries.length > 0) dispatch(recordsSet(entries));
     const saved = base

@@ -25,10 +25,10 @@ test('the feed and a post', async ({ openApp, server }) => {
   await shoot(page, 'crew-post');
   await press(page, /^Liked by/);
   await shoot(page, 'crew-post-likes');
-  await page.keyboard.press('Escape');
+  await press(page.getByRole('dialog'), 'Close');
   await press(page, 'Post options', 'Report post');
   await shoot(page, 'crew-report');
-  await page.keyboard.press('Escape');
+  await press(page.getByRole('dialog'), 'Close');
 
   await press(page, 'Back');
   await flip(page, { network: false });

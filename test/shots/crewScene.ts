@@ -1,6 +1,6 @@
 import { MINUTE } from '@rackmates/core/time/spans';
 import { SAMPLE_PEOPLE } from '@rackmates/dev/sampleCrew/people';
-import { seedSocial } from '@rackmates/dev/sampleCrew/social/seedSocial';
+import { seedFriendships, seedPosts } from '@rackmates/dev/sampleCrew/social/seed';
 import { sampleTraining } from '@rackmates/dev/sampleCrew/training';
 import { uploadTraining } from '@rackmates/dev/sampleCrew/upload';
 import type { DevServer } from '@rackmates/dev/server/devServer';
@@ -22,7 +22,8 @@ export async function crewScene(server: DevServer) {
       sampleTraining({ ...person, workouts: 24, until: server.clock.now(), seed }),
     );
   }
-  await seedSocial(server, crew);
+  await seedFriendships(server, crew);
+  await seedPosts(server, crew);
   await beat(crew.ines, {
     elapsedMs: 34 * MINUTE,
     lastPr: { exerciseName: 'Squat', weightKg: 102.5, reps: 5 },

@@ -10,11 +10,11 @@ test('posting a selfie', async ({ openApp, newLifter }) => {
   const noor = await newLifter({ displayName: 'Noor' });
   await makeFriends(noor, await newLifter());
   const page = await openApp(noor, { path: `/selfie/${randomUUID()}` });
-  await button(page, 'Take a photo').waitFor();
+  await button(page, 'Camera').waitFor();
   await shoot(page, 'crew-selfie-choose');
 
   await flip(page, { camera: false });
-  await pickPhoto(page, 'Take a photo', Buffer.from('not a photo'));
+  await pickPhoto(page, 'Camera', Buffer.from('not a photo'));
   await shoot(page, 'crew-selfie-unreadable');
 
   await pickPhoto(

@@ -4,6 +4,7 @@ import { SECOND } from '@rackmates/core/time/spans';
 import { befriend, fetchCrew, postCheer } from '@rackmates/mobile/src/api/crew';
 import { fetchFeed, setLike } from '@rackmates/mobile/src/api/posts';
 import type { SignedUp } from '../../server/signUp';
+import { answerRivalries } from '../rivalries/answerRivalries';
 import { comment } from './acts';
 
 const FIRST_CHEER_AFTER = 20 * SECOND;
@@ -25,6 +26,7 @@ export function createManners(played: SignedUp[]) {
   return async (lifter: SignedUp): Promise<void> => {
     const { incoming, training } = await fetchCrew(lifter.api);
     for (const { id } of incoming) await befriend(lifter.api, id);
+    await answerRivalries(lifter, isPlayed);
 
     for (const { userId, workoutId, elapsedMs, cheerWaitMs } of training) {
       const isDue = elapsedMs >= (nextCheerAfter.get(workoutId) ?? FIRST_CHEER_AFTER);

@@ -3,10 +3,11 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { photoPath, sweepPhotos, type PhotoStore } from '../media/store';
 import { comments, posts } from '../posts/tables';
+import { rivalryMessages } from '../rivalries/tables';
 import { users } from '../users/tables';
 import { reports } from './tables';
 
-const CONTENT = { post: posts, comment: comments, message: comments };
+const CONTENT = { post: posts, comment: comments, message: rivalryMessages };
 
 /** Quoted, with no control character left that could command the operator's terminal. */
 const quoted = (words: string) => JSON.stringify(words).replace(/\p{Cc}/gu, '');

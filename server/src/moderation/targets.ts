@@ -1,8 +1,11 @@
 import type { ReportKind } from '@rackmates/core/moderation/report';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { notBlocked } from '../friends/visibility';
 import { commentSeenBy, requirePost } from '../posts/queries';
 import { comments, posts } from '../posts/tables';
+import { requireMember } from '../rivalries/chat';
+import { rivalryMessages } from '../rivalries/tables';
 import { users } from '../users/tables';
 
 interface Target {
@@ -29,7 +32,14 @@ export const FIND_TARGET: Record<ReportKind, FindTarget> = {
     return comment;
   },
 
-  message: () => Promise.resolve(undefined),
+  async message(db, viewerId, id) {
+    const [line] = await db
+      .select()
+      .from(rivalryMessages)
+      .where(and(eq(rivalryMessages.id, id), notBlocked(viewerId, rivalryMessages.userId)));
+    if (line) await requireMember(db, viewerId, line.rivalryId);
+    return line && { authorId: line.userId, words: line.body ?? 'A workout card' };
+  },
 
   // A block is no shelter: either side of one can still report the other.
   async person(db, _viewerId, id) {

@@ -54,12 +54,13 @@ export function CrewScreen() {
     <Screen header={<Header title="Crew" wayOut="none" actions={actions} />}>
       <FlashList
         ref={list}
+        tabIndex={0}
         data={feed.data}
         keyExtractor={(post) => post.id}
         renderItem={renderPost}
         contentContainerStyle={pageContent}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<CrewTop crew={crew} hasFeed={feed.data !== undefined} />}
+        ListHeaderComponent={<CrewTop crew={crew} posts={feed.data} />}
         ListFooterComponent={
           <FeedEnd feed={feed} hasFriends={Boolean(crew.data?.friends.length)} onRetry={refresh} />
         }

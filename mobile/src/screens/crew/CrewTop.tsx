@@ -1,3 +1,4 @@
+import type { Post } from '@rackmates/core/posts/contract';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
 import { Column, Notice, Skeleton } from '../../components/ui';
 import { useQueuedPosts } from '../../hooks/data/queue';
@@ -11,9 +12,10 @@ import { TrainingNow } from './training/TrainingNow';
 const REQUESTS_SHOWN = 2;
 
 /** All that stands above the feed. Without a feed, the feed's own state speaks for the whole screen. */
-export function CrewTop({ crew, hasFeed }: { crew: ReturnType<typeof useCrew>; hasFeed: boolean }) {
+export function CrewTop({ crew, posts }: { crew: ReturnType<typeof useCrew>; posts: Post[] | undefined }) {
   const { data } = crew;
-  const queued = useQueuedPosts();
+  // A post whose reply was lost is in the feed while it is still in the queue.
+  const queued = useQueuedPosts().filter(({ id }) => !posts?.some((post) => post.id === id));
   return (
     <Column gap="md" style={styles.top}>
       <OfflineBanner />
@@ -21,7 +23,7 @@ export function CrewTop({ crew, hasFeed }: { crew: ReturnType<typeof useCrew>; h
       {data &&
         (data.friends.length > 0 ? <TrainingNow crew={data} readAt={crew.dataUpdatedAt} /> : <Invitation />)}
       {crew.isLoading && <Skeleton count={1} height={168} />}
-      {crew.isLoadingError && hasFeed && (
+      {crew.isLoadingError && posts && (
         <Notice
           kind="error"
           message="Couldn’t load who is training."

@@ -58,6 +58,7 @@ export function FriendsScreen() {
   return (
     <Screen hasFields header={header}>
       <FlashList
+        tabIndex={0}
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item: friend }) => (

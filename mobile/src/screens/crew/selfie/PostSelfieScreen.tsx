@@ -23,7 +23,8 @@ import { discardItem, queuePost } from '../../../store/queue/thunks';
 import { column, space, themedStyles } from '../../../theme';
 import { CropArea } from './CropArea';
 import { CropTools } from './CropTools';
-import { PhotoChoice } from './PhotoChoice';
+import { NoPhotoYet } from './NoPhotoYet';
+import { PhotoSources } from './PhotoSources';
 import { useSelfiePhoto } from './useSelfiePhoto';
 
 const NOT_KEPT = 'Couldn’t save that photo. Free some space on your phone, or choose another.';
@@ -76,7 +77,13 @@ export function PostSelfieScreen({ route }: ScreenProps<'PostSelfie'>) {
     <Screen
       hasFields
       header={<Header title="Post selfie" wayOut="close" actions={actions} />}
-      footer={<Button label="Post" disabled={!selfie} busy={formState.isSubmitting} onPress={post} />}
+      footer={
+        selfie ? (
+          <Button label="Post" busy={formState.isSubmitting} onPress={post} />
+        ) : (
+          <PhotoSources hasCamera={hasCamera} onChoose={choose} />
+        )
+      }
     >
       <Column grow gap="md" style={styles.page}>
         {fault && <Notice kind="error" message={fault} />}
@@ -86,7 +93,7 @@ export function PostSelfieScreen({ route }: ScreenProps<'PostSelfie'>) {
             <CropTools selfie={selfie} onChange={changeCrop} />
           </>
         ) : (
-          <PhotoChoice hasCamera={hasCamera} onChoose={choose} />
+          <NoPhotoYet hasCamera={hasCamera} />
         )}
         <FormField
           control={control}

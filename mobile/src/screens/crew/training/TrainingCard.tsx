@@ -2,12 +2,11 @@ import type { CheerEmoji } from '@rackmates/core/crew/cheers';
 import { MINUTE } from '@rackmates/core/time/spans';
 import type { Lifter } from '@rackmates/core/users/contract';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Appear, Avatar, Card, RecordPill, Row, Tap, Text } from '../../../components/ui';
 import { formatDuration } from '../../../format/durations';
 import { useUnit } from '../../../hooks/data/account';
 import type { Training } from '../../../hooks/query/crew';
-import { space, themedStyles } from '../../../theme';
+import { themedStyles } from '../../../theme';
 import { formatPr } from '../formatPr';
 import { CheerButton } from './CheerButton';
 
@@ -32,20 +31,24 @@ export function TrainingCard({ friend, training, emoji, now }: TrainingCardProps
         style={styles.friend}
         onPress={() => navigation.navigate('Lifter', { userId: friend.id })}
       >
-        <Avatar person={friend} size={58} ring={lastPr ? 'record' : 'gain'} />
-        {lastPr && (
-          <View style={styles.pr}>
-            <Appear key={prWords} from="small">
-              <RecordPill
-                text={`PR · ${lastPr.exerciseName === exercise ? formatPr(lastPr, unit) : lastPr.exerciseName}`}
-              />
+        <Row gap="sm" style={styles.line}>
+          <Avatar person={friend} size={58} ring={lastPr ? 'record' : 'gain'} />
+          {lastPr && (
+            <Appear key={prWords} from="small" style={styles.pr}>
+              <RecordPill text="New PR" />
+              <Text variant="caption" color="record" numberOfLines={1} style={styles.line}>
+                {lastPr.exerciseName}
+              </Text>
+              <Text variant="caption" numberOfLines={1} style={styles.line}>
+                {formatPr(lastPr, unit)}
+              </Text>
             </Appear>
-          </View>
-        )}
+          )}
+        </Row>
         <Text variant="strong" numberOfLines={1} style={styles.name}>
           {friend.displayName}
         </Text>
-        <Row style={styles.doing}>
+        <Row style={styles.line}>
           <Text variant="secondary" color="muted" numberOfLines={1} style={styles.exercise}>
             {exercise}
           </Text>
@@ -60,11 +63,11 @@ export function TrainingCard({ friend, training, emoji, now }: TrainingCardProps
 }
 
 const styles = themedStyles(() => ({
-  card: { minWidth: 140, maxWidth: 190, padding: 10 },
+  card: { minWidth: 140, maxWidth: 200, padding: 10 },
   friend: { alignItems: 'center' },
-  pr: { maxWidth: '100%', marginTop: -20, marginBottom: -space.xs },
+  pr: { flexShrink: 1, alignItems: 'flex-start', gap: 1 },
   name: { maxWidth: '100%', marginTop: 6 },
-  doing: { maxWidth: '100%' },
+  line: { maxWidth: '100%' },
   exercise: { flexShrink: 1 },
   time: { flexShrink: 0 },
 }));

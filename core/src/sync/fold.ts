@@ -30,11 +30,13 @@ function catchUpWorkout(older: WorkoutChange, newer: WorkoutChange): Exclude<Wor
   const latest = latestOf([...after.addedSets, ...after.editedSets]);
   const caughtUp = (sets: SetEntry[]) =>
     sets.filter(({ id }) => !after.removedSetIds.includes(id)).map((set) => latest.get(set.id) ?? set);
+  // The server drops a flag that arrives before its entry, so such a set must come again with the entry.
+  const flagged = before.entries.flatMap(({ setId }) => latest.get(setId) ?? []);
   return {
     ...before,
     value: after.value,
     addedSets: caughtUp(before.addedSets),
-    editedSets: caughtUp(before.editedSets),
+    editedSets: [...latestOf([...caughtUp(before.editedSets), ...flagged]).values()],
     removedSetIds: before.removedSetIds.filter((id) => !latest.has(id)),
   };
 }

@@ -5,11 +5,10 @@ import { MAX_NOTE, MAX_WORKOUT_NAME, type SetEntry, type Workout } from '../../w
 import type { FileWorkout } from '../read/exportFile';
 import { clip } from '../text';
 import { derivedId } from './derivedId';
-import type { Holdings } from './holdings';
-import { exerciseLookup, isUnmatched } from './matchExercises';
-import { startMinute } from './newWorkouts';
+import { exerciseLookup } from './matchExercises';
 import type { ImportPlan } from './planImport';
 import { liftOf, openRecordBook } from './recordBook';
+import { workoutIds } from './workoutIds';
 
 const SETS_PER_BATCH = 500;
 
@@ -18,19 +17,6 @@ export interface ImportBatch {
   exercises: CustomExercise[];
   workouts: Workout[];
   entries: RecordEntry[];
-}
-
-/** A deleted id can never be used again, so a workout that is imported after its deletion takes the next one. */
-function workoutIds({ idSeed, workouts, deletedWorkoutIds }: Holdings) {
-  const used = new Set([...deletedWorkoutIds, ...workouts.map(({ id }) => id)]);
-  return (workout: FileWorkout) => {
-    for (let turn = 0; ; turn += 1) {
-      const id = derivedId(`${idSeed} workout ${startMinute(workout)} ${turn}`);
-      if (used.has(id)) continue;
-      used.add(id);
-      return id;
-    }
-  };
 }
 
 function setBuilder({ matches, holdings }: ImportPlan, leftOutRows: ReadonlySet<number>) {
@@ -93,17 +79,16 @@ export function* importBatches(
 ): Generator<ImportBatch> {
   const { holdings, matches, typos } = plan;
   const exerciseOf = exerciseLookup(matches);
-  const idFor = workoutIds(holdings);
+  const ids = workoutIds(holdings);
   const buildSets = setBuilder(
     plan,
     new Set(typos.map(({ row }) => row).filter((row) => !confirmedRows.includes(row))),
   );
-  const unsaved = new Set(matches.filter(isUnmatched).map(({ exercise }) => exercise.id));
-  for (const { id } of holdings.exercises) unsaved.delete(id);
+  const unsaved = new Set(matches.filter(({ isNew }) => isNew).map(({ exercise }) => exercise.id));
 
   let batch = emptyBatch();
   for (const workout of plan.workouts) {
-    const id = idFor(workout);
+    const id = ids.take(workout);
     const { sets, entries } = buildSets(workout, id);
     const exercises = workout.sets.map((set) => exerciseOf(set.exercise));
     for (const exercise of exercises.filter((one) => unsaved.delete(one.id))) {

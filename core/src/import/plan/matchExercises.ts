@@ -10,11 +10,10 @@ import {
 import { guessTraits } from '../../exercises/guessTraits';
 import { matchBuiltIn } from '../../exercises/matchName';
 import { forEachPaced, type Pace } from '../pace';
-import type { FileExercise, FileWorkout, Source } from '../read/exportFile';
+import type { ExportFile, FileExercise, FileWorkout, Source } from '../read/exportFile';
 import { clip, foldName } from '../text';
 import { derivedId } from './derivedId';
 import type { Holdings } from './holdings';
-import type { Comparison } from './newWorkouts';
 
 const NAMES_PER_SLICE = 20;
 
@@ -25,9 +24,9 @@ export interface NameMatch {
   exercise: Exercise;
   /** The history-only exercise that it becomes when it keeps its own name. */
   asWritten: Exercise;
+  /** Nothing matched it, so the import will create `asWritten`. */
+  isNew: boolean;
 }
-
-export const isUnmatched = ({ exercise, asWritten }: NameMatch): boolean => exercise.id === asWritten.id;
 
 export function exerciseLookup(matches: readonly NameMatch[]): (written: FileExercise) => Exercise {
   const chosen = new Map(matches.map(({ written, exercise }) => [written, exercise]));
@@ -89,10 +88,10 @@ function builtInFor({ name, equipment }: FileExercise, source: Source) {
     : undefined;
 }
 
-/** An exercise for each name in the new workouts, most used first. */
+/** An exercise for each name in the workouts, most used first. `chosen` holds the ids that the lifter gave to names. */
 export async function matchExercises(
-  source: Source,
-  { fresh, earlierChoices }: Comparison,
+  { source, workouts }: ExportFile,
+  chosen: ReadonlyMap<string, string>,
   { idSeed, exercises: own }: Holdings,
   pace: Pace,
 ): Promise<NameMatch[]> {
@@ -100,19 +99,14 @@ export async function matchExercises(
   const ownByName = new Map(own.map((exercise) => [foldName(exercise.name), exercise]));
   const taken = new Set(ownByName.keys());
   const matches: NameMatch[] = [];
-  await forEachPaced(tallyNames(fresh), NAMES_PER_SLICE, pace, ([written, { sets, firstIn }]) => {
+  await forEachPaced(tallyNames(workouts), NAMES_PER_SLICE, pace, ([written, { sets, firstIn }]) => {
     const id = derivedId(`${idSeed} exercise ${foldName(written.name)}`);
     const held = ownById.get(id) ?? ownByName.get(foldName(written.name));
     const asWritten = held ?? { id, name: distinctName(written.name, taken), ...traitsOf(written, firstIn) };
     taken.add(foldName(asWritten.name));
-    const earlierId = earlierChoices.get(written.name) ?? '';
-    const earlier = ownById.get(earlierId) ?? builtInExercise(earlierId);
-    matches.push({
-      written,
-      sets,
-      asWritten,
-      exercise: earlier ?? held ?? builtInFor(written, source) ?? asWritten,
-    });
+    const matchedId = chosen.get(written.name) ?? (held ?? builtInFor(written, source))?.id ?? id;
+    const exercise = ownById.get(matchedId) ?? builtInExercise(matchedId) ?? asWritten;
+    matches.push({ written, sets, exercise, asWritten, isNew: !held && exercise === asWritten });
   });
   return matches.sort((one, other) => other.sets - one.sets);
 }

@@ -55,7 +55,7 @@ const splitOversized = (workout: FileWorkout): FileWorkout[] =>
     sets: workout.sets.slice(part * MAX_SETS_PER_WORKOUT, (part + 1) * MAX_SETS_PER_WORKOUT),
   }));
 
-export interface Comparison {
+interface Comparison {
   fresh: FileWorkout[];
   alreadyHeld: number;
   /** The exercise id that an earlier import gave each name. */

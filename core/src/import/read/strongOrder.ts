@@ -11,6 +11,9 @@ const ORDERS: Field[][] = [
   ['date', 'title', ...SET, 'note'],
 ];
 
+/** Weights and reps can look alike, so the word for weight in the reps' place is the only sign of a swap. */
+const WEIGHT_WORD = /gewicht|poids|peso|vikt|vekt|vægt|paino|ciężar|ağırlık|вес|重量|무게/i;
+
 const looksLikeDate = (cell: string) => /\d\D+\d+\D+\d|^\s*\d{5}/.test(cell);
 
 const SHAPES: Partial<Record<Field, (cell: string) => boolean>> = {
@@ -34,7 +37,8 @@ export function columnsByPosition(rows: string[][]): { headerAt: number; columns
     sample.filter((row) => SHAPES[field]?.(row[column] ?? '') ?? true).length >= sample.length / 2;
   for (const order of ORDERS) {
     const headerAt = above.findLastIndex((row) => order.every((_, column) => row[column]?.trim()));
-    if (headerAt >= 0 && order.every(fits)) {
+    const isSwapped = WEIGHT_WORD.test(above[headerAt]?.[order.indexOf('reps')] ?? '');
+    if (headerAt >= 0 && !isSwapped && order.every(fits)) {
       return { headerAt, columns: Object.fromEntries(order.map((field, column) => [field, column])) };
     }
   }

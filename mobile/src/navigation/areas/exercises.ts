@@ -4,7 +4,7 @@ import { ExercisePickerScreen } from '../../screens/exercises/ExercisePickerScre
 import type { ScreenTable } from '../screenTable';
 
 export type ExercisesParams = {
-  ExercisePicker: { single?: boolean; search?: string } | undefined;
+  ExercisePicker: { single?: boolean } | undefined;
   ExerciseForm: { exerciseId?: string; name?: string } | undefined;
   CustomExercises: undefined;
 };

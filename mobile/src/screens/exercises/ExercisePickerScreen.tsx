@@ -26,7 +26,7 @@ const ROOMY_HEIGHT = 700;
 
 export function ExercisePickerScreen({ route: { params } }: ScreenProps<'ExercisePicker'>) {
   const single = Boolean(params?.single);
-  const [text, setText] = useState(params?.search ?? '');
+  const [text, setText] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
   const typed = useDeferredValue(text.trim());
   const items = usePickerItems(typed, filter);

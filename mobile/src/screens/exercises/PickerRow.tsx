@@ -1,7 +1,8 @@
 import { describeExercise } from '@rackmates/core/exercises/labels';
 import { View } from 'react-native';
+import { CheckDisc } from '../../components/exercises/CheckDisc';
 import { ExerciseMark } from '../../components/exercises/ExerciseMark';
-import { Icon, ListRow, Pill } from '../../components/ui';
+import { ListRow, Pill } from '../../components/ui';
 import { formatCount } from '../../format/numbers';
 import { radius, space, themedStyles } from '../../theme';
 import type { PickerEntry } from './usePickerItems';
@@ -15,11 +16,6 @@ interface PickerRowProps {
 
 export function PickerRow({ entry: { exercise, workouts, retired }, checked, onPress }: PickerRowProps) {
   const isCheckbox = checked !== undefined;
-  const box = (
-    <View style={[styles.box, checked && styles.checkedBox]}>
-      {checked && <Icon name="checkmark" size={18} />}
-    </View>
-  );
   return (
     <View style={[styles.row, checked && styles.checkedRow]}>
       <ListRow
@@ -28,7 +24,7 @@ export function PickerRow({ entry: { exercise, workouts, retired }, checked, onP
         title={exercise.name}
         subtitle={describeExercise(exercise) + (workouts > 0 ? ` · ${formatCount(workouts, 'workout')}` : '')}
         leading={<ExerciseMark exercise={exercise} />}
-        trailing={retired ? <Pill text="Restore" /> : isCheckbox && box}
+        trailing={retired ? <Pill text="Restore" /> : isCheckbox && <CheckDisc checked={checked} />}
         onPress={onPress}
       />
     </View>
@@ -38,14 +34,4 @@ export function PickerRow({ entry: { exercise, workouts, retired }, checked, onP
 const styles = themedStyles((palette) => ({
   row: { marginBottom: space.xs, borderRadius: radius.button, backgroundColor: palette.card },
   checkedRow: { backgroundColor: palette.actionTint },
-  box: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: palette.outline,
-    borderRadius: radius.round,
-  },
-  checkedBox: { borderColor: palette.action, backgroundColor: palette.action },
 }));

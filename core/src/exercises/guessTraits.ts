@@ -3,6 +3,7 @@ import { standardWords } from './nameWords';
 
 /** The first that fits wins, so a leg curl is not taken for a curl. */
 const MUSCLE_CLUES: [Muscle, RegExp][] = [
+  ['back', /\bneck (curl|extension)\b/],
   ['calves', /\b(calf|tibiali)\b/],
   ['forearms', /\b(forearm|wrist|farmer|gripper)\b/],
   ['triceps', /\b(tricep|pushdown|skullcrusher)\b/],

@@ -23,17 +23,25 @@ const SPELLINGS: [written: RegExp, standard: string][] = [
   [/\b(kb|kettle bell)\b/g, 'kettlebell'],
   [/\b(bw|body weight)\b/g, 'bodyweight'],
   [/\b(resistance band|banded)\b/g, 'band'],
+  [/\bpulley\b/g, 'cable'],
   [/\b(smith|cable) machine\b/g, '$1'],
   [/\b(ez curl bar|ez bar|ezbar)\b/g, 'ez'],
   [/\b(hammer strength|iso lateral)\b/g, 'isolateral'],
   [/\b(pull|push|chin|sit|step|muscle|press) (up|down|over)\b/g, '$1$2'],
   [/\bpressdown\b/g, 'pushdown'],
-  [/\bskull crusher\b/g, 'skullcrusher'],
-  [/\bdead lift\b/g, 'deadlift'],
-  [/\bkick back\b/g, 'kickback'],
-  [/\bcross over\b/g, 'crossover'],
-  [/\bhyper extension\b/g, 'hyperextension'],
-  [/\b(bench|leg|chest|face|hip|hack|bent|t)(press|pull|thrust|squat|over|bar)\b/g, '$1 $2'],
+  [/\b(tricep|tricep rope) pulldown\b/g, '$1 pushdown'],
+  [
+    /\b(skull|dead|kick|cross|hyper|jack|wood) (crusher|lift|back|over|extension|knife|chop|chopper)\b/g,
+    '$1$2',
+  ],
+  [
+    /\b(bench|leg|chest|face|hip|hack|bent|t|pull|bird|dead)(press|pull|thrust|squat|bar|apart|dog|bug)\b/g,
+    '$1 $2',
+  ],
+  [/\bbentover\b/g, 'bent over'],
+  [/\bv (bar|handle)\b/g, 'v'],
+  [/\bsitting\b/g, 'seated'],
+  [/\bpalloff\b/g, 'pallof'],
   [/\b(flye|flie)\b/g, 'fly'],
   [/\bcalve\b/g, 'calf'],
   [/\blegged\b/g, 'leg'],
@@ -50,11 +58,13 @@ const SPELLINGS: [written: RegExp, standard: string][] = [
 
 const FILLERS = ['the', 'on', 'with', 'and', 'grip'];
 
-/** A word that says nothing when its movement is named too: every pulldown is a lat pulldown. */
-const IMPLIED: [word: string, movement: string][] = [
+/** A word that says nothing beside another: every pulldown is a lat pulldown. */
+const IMPLIED: [word: string, beside: string][] = [
   ['bicep', 'curl'],
   ['chest', 'fly'],
   ['lat', 'pulldown'],
+  ['flat', 'bench'],
+  ['barbell', 'smith'],
 ];
 
 export function standardWords(name: string): string[] {
@@ -62,7 +72,7 @@ export function standardWords(name: string): string[] {
     (text, [written, standard]) => text.replace(written, standard),
     singularWords(name).join(' '),
   ).split(' ');
-  const implied = IMPLIED.filter(([, movement]) => words.includes(movement)).map(([word]) => word);
+  const implied = IMPLIED.filter(([, beside]) => words.includes(beside)).map(([word]) => word);
   return words.filter((word) => word && !FILLERS.includes(word) && !implied.includes(word));
 }
 

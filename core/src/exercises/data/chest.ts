@@ -51,6 +51,7 @@ export const chest = (): CatalogueRow[] => [
   ['single-arm-push-up', 'Single-Arm Push Up', 'bodyweight', 'bodyweight', ['triceps', 'core']],
   ['ring-push-up', 'Ring Push Up', 'bodyweight', 'bodyweight', ['triceps', 'core']],
   ['plank-push-up', 'Plank Push Up', 'bodyweight', 'bodyweight', ['triceps', 'core']],
+  ['suspension-fly', 'Suspension Fly', 'bodyweight', 'bodyweight', ['shoulders', 'core'], 'Ring Fly', 'TRX Fly'],
   ['dip', 'Dip', 'bodyweight', 'bodyweight', ['triceps', 'shoulders'], 'Chest Dip', 'Parallel Bar Dip'],
   ['ring-dip', 'Ring Dip', 'bodyweight', 'bodyweight', ['triceps', 'shoulders']],
   ['assisted-dip', 'Assisted Dip', 'machine', 'assisted', ['triceps', 'shoulders'], 'Assisted Chest Dip'],

@@ -34,6 +34,8 @@ function createMonthReader(language: string): MonthReader {
     onlyMonth((name) => name === word) ?? onlyMonth((name) => word.length >= 3 && name.startsWith(word));
 }
 
+const readers: Record<string, MonthReader> = {};
+
 /** What these words mean in each language that knows any of them. Languages that agree count once. */
 export async function monthTables(
   words: string[],
@@ -41,7 +43,7 @@ export async function monthTables(
 ): Promise<Map<string, number>[]> {
   const tables = new Map<string, Map<string, number>>();
   for (const language of words.length > 0 ? ['en', ...LANGUAGES.split(' ')] : []) {
-    const monthOf = createMonthReader(language);
+    const monthOf = (readers[language] ??= createMonthReader(language));
     const known = words.flatMap((word) => {
       const month = monthOf(word);
       return month ? [[word, month] as const] : [];

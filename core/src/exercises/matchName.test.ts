@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { catalogue } from './catalogue';
+import { keysOf, matchBuiltIn } from './matchName';
+
+test('no name or alias could mean two exercises', () => {
+  const keys = catalogue().flatMap((exercise) => [...new Set(keysOf(exercise))]);
+  expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
+});
+
+test('the names that lifters commonly use in Strong, Hevy and FitNotes all match', () => {
+  const names = readFileSync(new URL('../../test/namesInOtherApps.txt', import.meta.url), 'utf8');
+  expect(
+    names
+      .trim()
+      .split('\n')
+      .filter((name) => !matchBuiltIn(name)),
+  ).toEqual([]);
+});
+
+test.each([
+  ['Bench Press (Barbell)', 'bench-press'],
+  ['Flat Barbell Bench Press', 'bench-press'],
+  ['Bench Press (Dumbbell)', 'dumbbell-bench-press'],
+  ['Bench Press (Smith Machine)', 'smith-machine-bench-press'],
+  ['Lateral Dumbbell Raise', 'lateral-raise'],
+  ['one-arm DB rows', 'dumbbell-row'],
+  ['Pullups (Weighted)', 'pull-up'],
+  ['Pull Up (Assisted)', 'assisted-pull-up'],
+  ['Cable Twist (Down to up)', 'low-cable-woodchop'],
+  ['Cable Twist (Up to down)', 'high-cable-woodchop'],
+])('word order and spelling aside, %s is %s', (name, id) => {
+  expect(matchBuiltIn(name)?.id).toBe(id);
+});
+
+test.each(['Bench Press (Kettlebell)', 'Benhc Press', 'Bench Press with Chains', 'Press', 'Dumbbell', ''])(
+  'a near miss is no match: “%s”',
+  (name) => expect(matchBuiltIn(name)).toBeUndefined(),
+);

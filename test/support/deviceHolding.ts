@@ -3,7 +3,7 @@ import type { LoggedWorkout } from '@rackmates/dev/sampleCrew/training';
 import type { SignedUp } from '@rackmates/dev/server/signUp';
 import { importsTaken } from '@rackmates/mobile/src/store/queue/importsSlice';
 import { importTraining } from './lifting';
-import { createPhone } from './phone';
+import { createPhone, type Phone } from './phone';
 
 /** Runs in the page, and writes where idb-keyval reads. */
 const fillIndexedDb = (values: [string, string][]) =>
@@ -19,15 +19,11 @@ const fillIndexedDb = (values: [string, string][]) =>
     };
   });
 
-/**
- * A `beforeLoad` that gives a browser the storage of a phone that holds this training and has nothing left to
- * send or restore. The app's own code writes that storage. The server is not told of the workouts.
- */
-export async function deviceHolding(lifter: SignedUp, training: LoggedWorkout[]) {
+/** A `beforeLoad` that gives a browser the storage that the app's own code leaves on a phone used in this way. */
+export async function deviceAfter(lifter: SignedUp, act: (phone: Phone) => unknown) {
   const phone = createPhone({});
   await phone.launch(lifter, { isNew: true });
-  await importTraining(phone, training);
-  phone.dispatch(importsTaken(phone.state.imports));
+  await act(phone);
   await phone.saved();
   phone.kill();
 
@@ -39,3 +35,10 @@ export async function deviceHolding(lifter: SignedUp, training: LoggedWorkout[])
     await page.close();
   };
 }
+
+/** A phone that holds this training and has nothing left to send or restore. The server is not told of it. */
+export const deviceHolding = (lifter: SignedUp, training: LoggedWorkout[]) =>
+  deviceAfter(lifter, async (phone) => {
+    await importTraining(phone, training);
+    phone.dispatch(importsTaken(phone.state.imports));
+  });

@@ -9,6 +9,7 @@ import { deliverNextMessage, deliverNextPost } from './deliver';
 import { exchangeWithServer } from './exchange';
 import { createLane } from './lane';
 import { pushImports } from './push';
+import { selectRecordsKnown } from './selectors';
 import { connectionChanged, syncRequested } from './syncSlice';
 
 /** Long enough for the screen to answer a tap before a request is built. */
@@ -22,6 +23,8 @@ export function startSync(store: AppStore, { online, foreground }: Services): ()
   const lanes = [exchangeWithServer, pushImports, deliverNextPost, deliverNextMessage].map((step) =>
     createLane(async () => online.current() && dispatch(step())),
   );
+
+  const wake = (delayMs: number) => lanes.forEach((lane) => lane.wake(delayMs));
 
   function catchUp() {
     void dispatch(fileEndedWorkouts());
@@ -37,7 +40,7 @@ export function startSync(store: AppStore, { online, foreground }: Services): ()
     dispatch(
       addListener({
         matcher: isAnyOf(itemQueued, itemRemoved, importsAdded, syncRequested),
-        effect: () => lanes.forEach((lane) => lane.wake(SETTLE_MS)),
+        effect: () => wake(SETTLE_MS),
       }),
     ),
     online.subscribe((isOnline) => {
@@ -48,6 +51,8 @@ export function startSync(store: AppStore, { online, foreground }: Services): ()
   ];
 
   dispatch(connectionChanged(online.current()));
+  // No PR can be told until the records are here, so a new phone does not wait for the screen.
+  if (!selectRecordsKnown(store.getState())) wake(0);
   catchUp();
 
   return () => {

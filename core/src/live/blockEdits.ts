@@ -72,6 +72,20 @@ export function joinBlocks(draft: Draft, blockIds: string[]): Draft {
   return withBlocks(draft, blocks);
 }
 
+interface Removal {
+  workoutId: string;
+  block: Block;
+  index: number;
+  /** The superset that it was in. */
+  groupIds: string[];
+}
+
+/** Undo can outlast its workout, and must not put the sets into the next one. */
+export function restoreBlock(draft: Draft, { workoutId, block, index, groupIds }: Removal): Draft {
+  if (workoutId !== draft.id) return draft;
+  return joinBlocks(insertBlocks(draft, index, [{ ...block, superset: null }]), groupIds);
+}
+
 export function splitSuperset(draft: Draft, superset: number): Draft {
   const blocks = draft.blocks.map((block) =>
     block.superset === superset ? { ...block, superset: null } : block,

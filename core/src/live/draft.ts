@@ -12,6 +12,8 @@ export interface Effort {
 export interface Row extends Pick<SetEntry, 'id' | 'completedAt' | 'isPr' | 'label' | 'rpe' | 'note'> {
   load: Load | null;
   reps: number | null;
+  /** The reps that the lifter last put here. A gold key logs its set only once it is these. */
+  chosenReps?: number | null;
   lastTime: Effort | null;
   /** Who filled it in. The prediction replaces only a guess, and nothing replaces what the lifter chose. */
   filledBy: 'guess' | 'plan' | 'lifter';

@@ -21,13 +21,18 @@ export interface FieldAddress {
   unit: Unit;
 }
 
-export interface Check {
+interface Check {
   rowId: string;
   at: number;
   unit: Unit;
   restSeconds: number;
   /** From a rep key. */
   reps?: number;
+}
+
+interface NewRow extends Pick<Row, 'lastTime'> {
+  blockId: string;
+  rowId: string;
 }
 
 export const openEditor = (draft: Draft): Editor => ({ draft, typing: null, cursor: null, rest: null });
@@ -84,18 +89,23 @@ export const uncheck = (editor: Editor, rowId: string): Editor => ({
 
 /** If the cursor's row is gone, the dock goes on from the last set logged. */
 export function withDraft(editor: Editor, draft: Draft): Editor {
-  const isLost = editor.cursor !== null && !findRow(draft, editor.cursor);
-  return { ...editor, draft, cursor: isLost ? (lastLogged(draft)?.row.id ?? null) : editor.cursor };
+  const { cursor, typing } = editor;
+  return {
+    ...editor,
+    draft,
+    typing: typing && findRow(draft, typing.rowId) ? typing : null,
+    cursor: cursor === null || findRow(draft, cursor) ? cursor : (lastLogged(draft)?.row.id ?? null),
+  };
 }
 
 /** A finished workout has nothing left to do, so what is added to it was done by its end. */
 const asAdded = (draft: Draft, row: Row): Row =>
   draft.state === 'live' ? row : { ...row, completedAt: draft.endedAt ?? draft.startedAt };
 
-export function addRow(editor: Editor, { blockId, rowId }: { blockId: string; rowId: string }): Editor {
+export function addRow(editor: Editor, { blockId, rowId, lastTime }: NewRow): Editor {
   const block = editor.draft.blocks.find(({ id }) => id === blockId);
   if (!block) return editor;
-  const row = asAdded(editor.draft, nextRow(block, rowId));
+  const row = asAdded(editor.draft, { ...nextRow(block, rowId), lastTime });
   const draft = insertRows(editor.draft, blockId, block.rows.length, [row]);
   return { ...editor, draft, cursor: (block.rows.find(isOpen) ?? row).id };
 }

@@ -38,7 +38,8 @@ function carryLoad(draft: Draft, rowId: string, load: Load): Draft {
 
 export function fillRow(draft: Draft, rowId: string, filled: Partial<Pick<Row, 'load' | 'reps'>>): Draft {
   const carried = filled.load ? carryLoad(draft, rowId, filled.load) : draft;
-  return patchRow(carried, rowId, { ...filled, filledBy: 'lifter' });
+  const chosen = filled.reps === undefined ? {} : { chosenReps: filled.reps };
+  return patchRow(carried, rowId, { ...filled, ...chosen, filledBy: 'lifter' });
 }
 
 export const guessRow = (draft: Draft, rowId: string, guess: Effort): Draft =>

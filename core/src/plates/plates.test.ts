@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { kg } from '../../test/liveBuilders';
 import { DEFAULT_PREFERENCES } from '../users/preferences';
 import { loadBar, PLATE_SIZES } from './plates';
-import { warmUpRamp } from './warmUps';
+import { warmUpsFor } from './warmUps';
 
 const { kgBar, lbBar } = DEFAULT_PREFERENCES;
 const sum = (plates) => plates.reduce((total, plate) => total + plate, 0);
@@ -28,9 +29,9 @@ test('any weight that the lifter’s own plates can make is found', () => {
 });
 
 test('warm-ups climb from the empty bar in weights that can be loaded, and stay under the working weight', () => {
-  const weights = (...args) => warmUpRamp(...args).map((set) => set.weight);
-  expect(weights(102.5, 2.5, kgBar)).toEqual([20, 40, 62.5, 82.5]);
-  expect(weights(30, 2.5, kgBar)).toEqual([20, 25]);
-  expect(weights(20, 2.5, kgBar)).toEqual([]);
-  expect(weights(50, 5, null)).toEqual([20, 30, 40]);
+  const weights = (working, bar) => warmUpsFor(kg(working), 'kg', bar).map((set) => set.load.kg);
+  expect(weights(102.5, kgBar)).toEqual([20, 40, 62.5, 82.5]);
+  expect(weights(30, kgBar)).toEqual([20, 25]);
+  expect(weights(20, kgBar)).toEqual([]);
+  expect(weights(32, null)).toEqual([12.5, 20, 25]);
 });

@@ -6,6 +6,11 @@ export const PLATE_SIZES: Record<Unit, number[]> = {
   lb: [100, 55, 45, 35, 25, 15, 10, 5, 2.5, 1.25, 1, 0.5, 0.25],
 };
 
+export const BAR_RANGE: Record<Unit, { min: number; max: number; step: number }> = {
+  kg: { min: 0, max: 50, step: 0.5 },
+  lb: { min: 0, max: 100, step: 1 },
+};
+
 export const BAR_PREFERENCE = { kg: 'kgBar', lb: 'lbBar' } as const satisfies Record<Unit, keyof Preferences>;
 
 export interface Loading {
@@ -45,3 +50,6 @@ export function loadBar(weight: number, { bar, plates }: BarSetup): Loading {
   }
   return loading;
 }
+
+export const countPlates = (plates: number[]) =>
+  [...new Set(plates)].map((plate) => ({ plate, count: plates.filter((other) => other === plate).length }));

@@ -15,19 +15,19 @@ type InBlock<Rest> = { blockId: string } & Rest;
 
 /** The rules are pure, so they get the plain state and none of Immer's slower proxies. */
 const on =
-  <Payload = void>(edit: (editor: Editor, payload: Payload) => Editor) =>
+  <Payload>(edit: (editor: Editor, payload: Payload) => Editor) =>
   (state: Editor | null, action: PayloadAction<Payload>) => {
     const editor = state && original(state);
     return editor ? edit(editor, action.payload) : state;
   };
 
-const onSettled = <Payload = void>(edit: (editor: Editor, payload: Payload) => Editor) =>
+const onSettled = <Payload>(edit: (editor: Editor, payload: Payload) => Editor) =>
   on<Payload>((editor, payload) => editing.afterTyping(editor, (settled) => edit(settled, payload)));
 
 const onDraft = <Payload>(edit: (draft: Draft, payload: Payload) => Draft) =>
   onSettled<Payload>((editor, payload) => editing.withDraft(editor, edit(editor.draft, payload)));
 
-const onTyping = <Payload = void>(edit: (typing: Typing, payload: Payload, row: Row) => Typing) =>
+const onTyping = <Payload>(edit: (typing: Typing, payload: Payload, row: Row) => Typing) =>
   on<Payload>((editor, payload) => {
     const { draft, typing } = editor;
     const row = typing && findRow(draft, typing.rowId)?.row;
@@ -46,18 +46,20 @@ export const { reducer: editorReducer, actions: edits } = createSlice({
     syncedSetsReceived: on((editor, synced: SyncedSets) =>
       editing.withDraft(editor, mergeSets(editor.draft, synced)),
     ),
-    described: onDraft((draft, text: Partial<Pick<Draft, 'name' | 'note'>>) => ({ ...draft, ...text })),
+    described: on((editor, text: Pick<Draft, 'name' | 'note'>) => ({
+      ...editor,
+      draft: { ...editor.draft, ...text },
+    })),
 
     fieldOpened: onSettled<editing.FieldAddress>(editing.openField),
-    fieldDemanded: onSettled((editor, address: editing.FieldAddress) =>
-      editing.openField(editor, address, true),
-    ),
+    /** Drops whatever was typed, and says so if the field is empty. */
+    fieldReopened: on((editor, address: editing.FieldAddress) => editing.openField(editor, address, true)),
     keyPressed: onTyping(pressKey),
     textTyped: onTyping(retype),
     erased: onTyping<void>(erase),
     nudged: onTyping((typing, direction: -1 | 1, row) => nudge(typing, row, direction)),
-    typingDone: onSettled((editor) => editor),
-    keypadDismissed: on((editor) => ({
+    typingDone: onSettled<void>((editor) => editor),
+    keypadDismissed: on<void>((editor) => ({
       ...editor,
       draft: applyTyping(editor.draft, editor.typing) ?? editor.draft,
       typing: null,
@@ -91,12 +93,7 @@ export const { reducer: editorReducer, actions: edits } = createSlice({
 
     blocksAdded: onSettled(editing.addBlocks),
     blockRemoved: onDraft(blocks.removeBlock),
-    blockRestored: onDraft((draft, was: { block: Block; index: number; groupIds: string[] }) =>
-      blocks.joinBlocks(
-        blocks.insertBlocks(draft, was.index, [{ ...was.block, superset: null }]),
-        was.groupIds,
-      ),
-    ),
+    blockRestored: onDraft(blocks.restoreBlock),
     blockReplaced: onDraft((draft, { blockId, block }: InBlock<{ block: Block }>) =>
       blocks.replaceBlock(draft, blockId, block),
     ),
@@ -114,7 +111,7 @@ export const { reducer: editorReducer, actions: edits } = createSlice({
       ...editor,
       rest: editor.rest && adjustRest(editor.rest, direction, at),
     })),
-    restSkipped: on((editor) => ({ ...editor, rest: null })),
+    restSkipped: on<void>((editor) => ({ ...editor, rest: null })),
   },
 });
 

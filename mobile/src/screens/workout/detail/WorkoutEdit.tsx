@@ -1,0 +1,49 @@
+import { nameOf } from '@rackmates/core/live/draft';
+import type { Workout } from '@rackmates/core/workouts/workout';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Header, Text } from '../../../components/ui';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { themedStyles } from '../../../theme';
+import { AddExerciseButton } from '../editor/AddExerciseButton';
+import { EditorContext } from '../editor/editorContext';
+import { ExerciseList } from '../editor/ExerciseList';
+import { WorkoutNote } from '../editor/WorkoutNote';
+import { Keypad } from '../keypad/Keypad';
+import { useDeleteWorkout } from './useDeleteWorkout';
+import { usePastEditor } from './usePastEditor';
+import { useSaveEdit } from './useSaveEdit';
+
+export function WorkoutEdit({ workout, onDone }: { workout: Workout; onDone: () => void }) {
+  const { base, draft, typing, controls, isChanged } = usePastEditor(workout);
+  const allowLeaving = useLeaveGuard(isChanged);
+  const remove = useDeleteWorkout(workout);
+  const save = useSaveEdit(base, controls, { onSaved: onDone, onEmptied: () => remove(allowLeaving) });
+  const homeBar = { marginBottom: useSafeAreaInsets().bottom };
+  return (
+    <EditorContext value={controls}>
+      <View style={styles.screen}>
+        <Header
+          tone="logged"
+          wayOut="close"
+          title={nameOf(draft)}
+          subtitle="Editing"
+          onLeave={isChanged ? undefined : onDone}
+          actions={<Button small look="light" label="Save" onPress={save} />}
+        />
+        <ExerciseList draft={draft} typing={typing}>
+          <AddExerciseButton isFirst={false} />
+          <WorkoutNote note={draft.note} />
+          <Text variant="secondary" color="muted" centered style={homeBar}>
+            An edit can raise a record, but never lowers one.
+          </Text>
+        </ExerciseList>
+        {typing && <Keypad draft={draft} typing={typing} hasRepKeys={false} />}
+      </View>
+    </EditorContext>
+  );
+}
+
+const styles = themedStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.page },
+}));

@@ -4,6 +4,7 @@ import { workoutXp } from '@rackmates/core/xp/earning';
 import { levelProgress } from '@rackmates/core/xp/levels';
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
+import { WorkoutImpact } from '../../../components/compete/WorkoutImpact';
 import { WorkoutCheers } from '../../../components/crew/WorkoutCheers';
 import { StorageNotice } from '../../../components/sync/StorageNotice';
 import { Button, Column, Notice, pageContent, Screen } from '../../../components/ui';
@@ -52,6 +53,7 @@ function Summary({ workout }: { workout: Workout }) {
             <RecordsCard setIds={workout.sets.filter((set) => set.isPr).map((set) => set.id)} />
           )}
           <XpCard earned={workoutXp(digest)} before={before} after={after} />
+          <WorkoutImpact workoutId={workout.id} />
           <WorkoutCheers workoutId={workout.id} />
         </Column>
       </ScrollView>

@@ -1,0 +1,130 @@
+import { DAY } from '@rackmates/core/time/spans';
+import { challenge, say, startRivalry } from '@rackmates/dev/sampleCrew/rivalries/acts';
+import { makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
+import { grantPremium } from '@rackmates/dev/server/grantPremium';
+import { unfriend } from '@rackmates/mobile/src/api/crew';
+import { fetchMessages, fetchRivalries } from '@rackmates/mobile/src/api/rivalries';
+import { readRivalry, setsOf, signUpNamed, train, volumeOf } from '../support/competing';
+import { flip } from '../support/devControls';
+import { button, expect, field, openTab, press, shown, test } from './fixtures';
+
+const RIVALRIES = '/compete?segment=rivalries';
+
+const rival = (page, name) => page.getByRole('checkbox', { name, exact: true });
+const standing = (page, name) => page.getByRole('listitem', { name });
+
+test('acceptance 6: New rivalry opens the paywall for a free lifter, and the form after a purchase', async ({
+  server,
+  openApp,
+}) => {
+  const [omar, theo] = await signUpNamed(server, ['Omar', 'Theo']);
+  await makeFriends(omar, theo);
+  const page = await openApp(omar);
+  await openTab(page, 'Compete');
+  await page.getByRole('tab', { name: 'Rivalries' }).click();
+  await press(page, 'New rivalry');
+  await expect(shown(page, 'Rackmates Premium')).toBeVisible();
+
+  await press(page, /^Subscribe for/);
+  await page.getByRole('radio', { name: 'Sessions' }).click();
+  await rival(page, 'Theo').click();
+  await press(page, 'Send challenge');
+  await expect(shown(page, 'Waiting for Theo')).toBeVisible();
+  expect(await fetchRivalries(theo.api)).toMatchObject([{ metric: 'sessions', myStatus: 'invited' }]);
+});
+
+test('acceptance 7: when the end time passes, the higher volume is shown as the winner', async ({
+  server,
+  openApp,
+}) => {
+  const [noor, theo] = await signUpNamed(server, ['Noor', 'Theo']);
+  const { id, endAt } = await startRivalry(server, noor, [theo]);
+  await train(server, noor, volumeOf(500));
+  const page = await openApp(noor, { path: `/rivalries/${id}` });
+  await expect(standing(page, '1st, You, 500 kg')).toBeVisible();
+
+  await train(server, theo, volumeOf(800));
+  await expect(standing(page, '1st, Theo, 800 kg')).toBeVisible();
+  await expect(shown(page, 'Theo took the lead')).toBeVisible();
+
+  server.clock.set(endAt);
+  await server.runJobs();
+  await expect(shown(page, 'Theo won')).toBeVisible();
+  expect(await readRivalry(theo, id)).toMatchObject({ state: 'ended' });
+  await press(page, 'Rematch');
+  await expect(rival(page, 'Theo')).toBeChecked();
+});
+
+test('acceptance 9: third last week and first now shows an up arrow', async ({ server, openApp }) => {
+  const thursday = Date.parse('2027-01-14T12:00Z');
+  server.clock.set(thursday - 8 * DAY);
+  const [ines, noor, theo] = await signUpNamed(server, ['Ines', 'Noor', 'Theo']);
+  await makeFriends(noor, ines, theo);
+  for (const [index, lifter] of [ines, noor, theo].entries()) await train(server, lifter, setsOf(index + 1));
+  server.clock.set(thursday);
+  await train(server, noor, setsOf(1));
+  const page = await openApp(noor, { path: '/compete', now: thursday });
+  await expect(button(page, /^1st, You/)).toBeVisible();
+
+  await train(server, ines, setsOf(10));
+  await expect(button(page, '1st, Ines, 60 XP, up 2 places')).toBeVisible();
+  await expect(shown(page, '9 XP behind Ines')).toBeVisible();
+  await press(page, 'Earlier week');
+  await expect(button(page, /^3rd, Ines, 51 XP/)).toBeVisible();
+});
+
+test('a free lifter joins from the badge, and chats offline on a small phone', async ({
+  server,
+  openApp,
+}) => {
+  const [ines, lou] = await signUpNamed(server, ['Ines', 'Lou']);
+  const page = await openApp(lou, { path: RIVALRIES });
+  await expect(shown(page, 'No rivalries yet')).toBeVisible();
+  const { id } = await challenge(server, ines, [lou]);
+  await say(ines, id, 'Ready?');
+  await expect(page.getByRole('tab', { name: 'Compete' })).toContainText('1');
+  await press(page, 'Join Volume rivalry', /^Volume rivalry.*1 unread/);
+  await expect(shown(page, 'Ready?')).toBeVisible();
+  await expect.poll(async () => (await readRivalry(lou, id)).unread).toBe(0);
+
+  await flip(page, { network: false });
+  // What a 320 × 568 phone has left above its keyboard.
+  await page.setViewportSize({ width: 320, height: 310 });
+  await field(page, 'Message').fill('Born ready');
+  await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
+  await press(page, 'Send');
+  await expect(shown(page, 'Sends when you’re back online')).toBeVisible();
+  await expect(shown(page, /^Offline/)).toBeVisible();
+
+  await say(ines, id, 'Hello?');
+  await flip(page, { network: true });
+  await expect(shown(page, 'Hello?')).toBeVisible();
+  await expect.poll(async () => (await fetchMessages(ines.api, id)).messages.length).toBe(3);
+  await expect(shown(page, 'Born ready')).toHaveCount(1);
+});
+
+test('a tenth invitee, a bad end date and a non-friend are each refused at the field, and the form is kept', async ({
+  server,
+  openApp,
+}) => {
+  const [noor, ...friends] = await signUpNamed(server, ['Noor', ...'ABCDEFGHIJ']);
+  await grantPremium(server, noor);
+  await makeFriends(noor, ...friends);
+  const page = await openApp(noor, { path: '/new-rivalry' });
+  for (const name of 'ABCDEFGHIJ') await rival(page, name).click();
+  await expect(shown(page, 'Invite up to 9 friends')).toBeVisible();
+  await rival(page, 'J').click();
+
+  // The phone's date is now too far behind for the two weeks that it asks for.
+  server.clock.advance(9 * DAY);
+  await press(page, 'Send challenge');
+  await expect(shown(page, 'Pick a day 1 to 8 weeks from today')).toBeVisible();
+  await page.getByRole('checkbox', { name: '4 weeks' }).click();
+
+  await unfriend(friends[0].api, noor.me.id);
+  await press(page, 'Send challenge');
+  await expect(shown(page, 'You can only invite friends')).toBeVisible();
+  await rival(page, 'A').click();
+  await press(page, 'Send challenge');
+  await expect(shown(page, 'Waiting for B, C and 6 others')).toBeVisible();
+});

@@ -4,7 +4,8 @@ import { makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
 import { grantPremium } from '@rackmates/dev/server/grantPremium';
 import { unfriend } from '@rackmates/mobile/src/api/crew';
 import { fetchMessages, fetchRivalries } from '@rackmates/mobile/src/api/rivalries';
-import { readRivalry, setsOf, signUpNamed, train, volumeOf } from '../support/competing';
+import { readRivalry, setsOf, train, volumeOf } from '../support/competing';
+import { liftersNamed } from '../support/lifters';
 import { flip } from '../support/devControls';
 import { button, expect, field, openTab, press, shown, test } from './fixtures';
 
@@ -17,7 +18,7 @@ test('acceptance 6: New rivalry opens the paywall for a free lifter, and the for
   server,
   openApp,
 }) => {
-  const [omar, theo] = await signUpNamed(server, ['Omar', 'Theo']);
+  const [omar, theo] = await liftersNamed(server, 'Omar', 'Theo');
   await makeFriends(omar, theo);
   const page = await openApp(omar);
   await openTab(page, 'Compete');
@@ -37,7 +38,7 @@ test('acceptance 7: when the end time passes, the higher volume is shown as the 
   server,
   openApp,
 }) => {
-  const [noor, theo] = await signUpNamed(server, ['Noor', 'Theo']);
+  const [noor, theo] = await liftersNamed(server, 'Noor', 'Theo');
   const { id, endAt } = await startRivalry(server, noor, [theo]);
   await train(server, noor, volumeOf(500));
   const page = await openApp(noor, { path: `/rivalries/${id}` });
@@ -58,7 +59,7 @@ test('acceptance 7: when the end time passes, the higher volume is shown as the 
 test('acceptance 9: third last week and first now shows an up arrow', async ({ server, openApp }) => {
   const thursday = Date.parse('2027-01-14T12:00Z');
   server.clock.set(thursday - 8 * DAY);
-  const [ines, noor, theo] = await signUpNamed(server, ['Ines', 'Noor', 'Theo']);
+  const [ines, noor, theo] = await liftersNamed(server, 'Ines', 'Noor', 'Theo');
   await makeFriends(noor, ines, theo);
   for (const [index, lifter] of [ines, noor, theo].entries()) await train(server, lifter, setsOf(index + 1));
   server.clock.set(thursday);
@@ -77,7 +78,7 @@ test('a free lifter joins from the badge, and chats offline on a small phone', a
   server,
   openApp,
 }) => {
-  const [ines, lou] = await signUpNamed(server, ['Ines', 'Lou']);
+  const [ines, lou] = await liftersNamed(server, 'Ines', 'Lou');
   const page = await openApp(lou, { path: RIVALRIES });
   await expect(shown(page, 'No rivalries yet')).toBeVisible();
   const { id } = await challenge(server, ines, [lou]);
@@ -107,7 +108,7 @@ test('a tenth invitee, a bad end date and a non-friend are each refused at the f
   server,
   openApp,
 }) => {
-  const [noor, ...friends] = await signUpNamed(server, ['Noor', ...'ABCDEFGHIJ']);
+  const [noor, ...friends] = await liftersNamed(server, 'Noor', ...'ABCDEFGHIJ');
   await grantPremium(server, noor);
   await makeFriends(noor, ...friends);
   const page = await openApp(noor, { path: '/new-rivalry' });

@@ -3,6 +3,7 @@ import { DAY, HOUR } from '@rackmates/core/time/spans';
 import { userRoutes } from '@rackmates/core/users/contract';
 import { challenge, startRivalry } from '@rackmates/dev/sampleCrew/rivalries/acts';
 import { lapsePremium } from '@rackmates/dev/server/grantPremium';
+import { signUp } from '@rackmates/dev/server/signUp';
 import { block } from '@rackmates/mobile/src/api/crew';
 import {
   cancelRivalry,
@@ -12,7 +13,7 @@ import {
   leaveRivalry,
 } from '@rackmates/mobile/src/api/rivalries';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { readRivalry, signUpNamed, standingsFor, train, volumeOf } from '../support/competing';
+import { readRivalry, standingsFor, train, volumeOf } from '../support/competing';
 import { connectSocket } from '../support/connectSocket';
 import { refusalOf } from '../support/refusalOf';
 import { startTestServer, type TestServer } from '../support/testServer';
@@ -26,7 +27,9 @@ beforeAll(async () => {
 afterAll(() => server.close());
 beforeEach(async () => {
   server.clock.set(Date.parse('2027-03-18T12:00Z'));
-  [noor, theo, omar] = await signUpNamed(server, ['Noor', 'Theo', 'Omar'], { timeZone: 'Europe/Berlin' });
+  [noor, theo, omar] = await Promise.all(
+    ['Noor', 'Theo', 'Omar'].map((displayName) => signUp(server, { displayName, timeZone: 'Europe/Berlin' })),
+  );
 });
 
 test('a bad form is refused at its field, and a free lifter at the gate', async () => {

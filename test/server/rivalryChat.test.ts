@@ -6,7 +6,8 @@ import { block } from '@rackmates/mobile/src/api/crew';
 import { deliverMessage } from '@rackmates/mobile/src/api/messageDelivery';
 import { fetchMessages, markChatRead } from '@rackmates/mobile/src/api/rivalries';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { readRivalry, signUpNamed, train, volumeOf } from '../support/competing';
+import { readRivalry, train, volumeOf } from '../support/competing';
+import { liftersNamed } from '../support/lifters';
 import { refusalOf } from '../support/refusalOf';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { pushChanges, wholeWorkout } from '../support/training';
@@ -18,7 +19,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 beforeEach(async () => {
-  [noor, theo, omar] = await signUpNamed(server, ['Noor', 'Theo', 'Omar']);
+  [noor, theo, omar] = await liftersNamed(server, 'Noor', 'Theo', 'Omar');
   rivalryId = (await startRivalry(server, noor, [theo, omar])).id;
 });
 

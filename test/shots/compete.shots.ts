@@ -2,8 +2,10 @@ import { DAY } from '@rackmates/core/time/spans';
 import { challenge, say, startRivalry } from '@rackmates/dev/sampleCrew/rivalries/acts';
 import { openSampleCrew } from '@rackmates/dev/sampleCrew/seed';
 import { makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
+import { signUp } from '@rackmates/dev/server/signUp';
 import { button, field, press, shown, test } from '../journeys/fixtures';
-import { setsOf, signUpNamed, train } from '../support/competing';
+import { setsOf, train } from '../support/competing';
+import { liftersNamed } from '../support/lifters';
 import { flip } from '../support/devControls';
 import { shoot } from './shoot';
 
@@ -39,7 +41,7 @@ test('the sample crew', async ({ server, openApp }) => {
 });
 
 test('a new lifter', async ({ server, openApp }) => {
-  const [noor, theo] = await signUpNamed(server, ['Noor', 'Theo']);
+  const [noor, theo] = await liftersNamed(server, 'Noor', 'Theo');
   const page = await openApp(noor, { path: '/compete' });
   await shown(page, 'Nobody to beat yet').waitFor();
   await shoot(page, 'compete-board-alone');
@@ -64,7 +66,9 @@ test('ten rivals, long names and large numbers', async ({ server, openApp }) => 
     'Bartholomew Featherstonehaugh-Cholmondel',
     ...'Ines Theo Omar Mika Lou Sam Yuki'.split(' '),
   ];
-  const [noor, ...rivals] = await signUpNamed(server, names, { unit: 'lb' });
+  const [noor, ...rivals] = await Promise.all(
+    names.map((displayName) => signUp(server, { displayName, unit: 'lb' })),
+  );
   const { id, endAt } = await startRivalry(server, noor, rivals, { metric: 'muscle', muscle: 'hamstrings' });
   const heavy = { exerciseId: 'romanian-deadlift', reps: 50, weightKg: 400, isPr: true };
   for (const [index, rival] of [...rivals.entries()].reverse()) {

@@ -1,15 +1,9 @@
 import { rivalryRoutes } from '@rackmates/core/rivalries/contract';
 import type { DevServer } from '@rackmates/dev/server/devServer';
-import { signUp, type NewLifter, type SignedUp } from '@rackmates/dev/server/signUp';
+import type { SignedUp } from '@rackmates/dev/server/signUp';
 import { uploadTraining } from '@rackmates/dev/sampleCrew/upload';
 import { aWorkout } from '../../core/test/builders';
 import { entriesOf } from './training';
-
-export async function signUpNamed(server: DevServer, names: string[], traits: NewLifter = {}) {
-  const lifters: SignedUp[] = [];
-  for (const displayName of names) lifters.push(await signUp(server, { displayName, ...traits }));
-  return lifters;
-}
 
 /** Uploads a workout that took no time and ended just now, unless told otherwise. */
 export async function train(

@@ -3,12 +3,12 @@ import { workoutEdit, workoutImport } from '@rackmates/core/sync/change';
 import { DAY, HOUR, MINUTE } from '@rackmates/core/time/spans';
 import { startRivalry } from '@rackmates/dev/sampleCrew/rivalries/acts';
 import { pushChanges } from '@rackmates/dev/sampleCrew/upload';
+import { signUp } from '@rackmates/dev/server/signUp';
 import { fetchBoard } from '@rackmates/mobile/src/api/board';
 import { fetchRivalries } from '@rackmates/mobile/src/api/rivalries';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { aWorkout } from '../../../core/test/builders';
-import { signUpNamed } from '../../support/competing';
 import { startTestServer, type TestServer } from '../../support/testServer';
 import { createLedger, rankAmong } from './ledger';
 
@@ -136,7 +136,9 @@ test.each(ZONES)(
     fc.assert(
       fc.asyncProperty(fc.noBias(fc.array(anyStep, { minLength: 36, maxLength: 36 })), async (steps) => {
         server.clock.set(START);
-        const lifters = await signUpNamed(server, ['A', 'B', 'C'], { timeZone });
+        const lifters = await Promise.all(
+          ['A', 'B', 'C'].map((displayName) => signUp(server, { displayName, timeZone })),
+        );
         const [viewer, ...rivals] = lifters;
         for (const metric of ['sessions', 'volume', 'muscle'])
           await startRivalry(server, viewer, rivals, { metric, muscle: 'chest', weeks: 4 });

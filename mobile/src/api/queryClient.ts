@@ -21,6 +21,6 @@ export const createQueryClient = () =>
         retry: (failures, error) => failures < RETRIES && !isRefused(error),
       },
       // Writes that can wait go through the sync queue. The rest fail at once offline, and say so.
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

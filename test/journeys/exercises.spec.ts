@@ -44,7 +44,7 @@ test('acceptance 12: a free lifter’s fourth custom exercise shows the paywall'
   const lifter = await newLifter();
   await giveExercises(lifter, ...THREE);
   const page = await openApp(lifter, { path: '/exercises' });
-  await expect(shown(page, '0 of 3 free slots left')).toBeVisible();
+  await expect(shown(page, '0 of 3 slots left')).toBeVisible();
 
   await press(page, 'Create custom');
   await expect(shown(page, 'Create every exercise you need')).toBeVisible();
@@ -72,9 +72,9 @@ test('deleting a custom exercise frees its slot, and restoring one takes a slot'
   await press(page, 'Imported Row', 'Add to the picker');
   await expect(shown(page, 'Create every exercise you need')).toBeVisible();
   await press(page, 'Close', 'Tyre Flip', 'Delete exercise', 'Delete');
-  await expect(shown(page, '1 of 3 free slots left')).toBeVisible();
+  await expect(shown(page, '1 of 3 slots left')).toBeVisible();
   await press(page, 'Imported Row', 'Add to the picker');
-  await expect(shown(page, '0 of 3 free slots left')).toBeVisible();
+  await expect(shown(page, '0 of 3 slots left')).toBeVisible();
 
   await press(page, 'Imported Row', 'Edit exercise');
   await field(page, 'Name').fill('Blue Row');

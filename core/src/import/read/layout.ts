@@ -52,7 +52,7 @@ export function findLayout(text: string): Layout {
     return { ...found, separator, header, unit: unitIn(header[found.columns.weight ?? -1] ?? '') };
   }
   throw new UnreadableExport(
-    'This is not a CSV export from Strong, Hevy, FitNotes or Rackmates: its columns are not theirs. ' +
+    'This is not a CSV export from Strong, Hevy, FitNotes or Rackmates. ' +
       'If it went through a spreadsheet, keep the columns in order and save it as CSV UTF-8.',
   );
 }

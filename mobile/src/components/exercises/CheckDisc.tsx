@@ -18,7 +18,7 @@ const styles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
-    borderColor: palette.outline,
+    borderColor: palette.muted,
     borderRadius: radius.round,
   },
   checked: { borderColor: palette.action, backgroundColor: palette.action },

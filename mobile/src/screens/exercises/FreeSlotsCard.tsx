@@ -12,7 +12,7 @@ export function FreeSlotsCard() {
       <Row gap="md">
         <Column grow>
           <Text variant="heading">
-            {slotsLeft} of {FREE_CUSTOM_EXERCISES} free slots left
+            {slotsLeft} of {FREE_CUSTOM_EXERCISES} slots left
           </Text>
           <Text variant="secondary" color="onPremium">
             Premium has no limit

@@ -4,8 +4,11 @@ import { CheckDisc } from '../../components/exercises/CheckDisc';
 import { ExerciseMark } from '../../components/exercises/ExerciseMark';
 import { ListRow, Pill } from '../../components/ui';
 import { formatCount } from '../../format/numbers';
+import { useDisplay } from '../../hooks/useDisplay';
 import { radius, space, themedStyles } from '../../theme';
 import type { PickerEntry } from './usePickerItems';
+
+const ROOMY_WIDTH = 380;
 
 interface PickerRowProps {
   entry: PickerEntry;
@@ -16,13 +19,14 @@ interface PickerRowProps {
 
 export function PickerRow({ entry: { exercise, workouts, retired }, checked, onPress }: PickerRowProps) {
   const isCheckbox = checked !== undefined;
+  const showsUse = useDisplay().width >= ROOMY_WIDTH && workouts > 0;
   return (
     <View style={[styles.row, checked && styles.checkedRow]}>
       <ListRow
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-checked={checked}
         title={exercise.name}
-        subtitle={describeExercise(exercise) + (workouts > 0 ? ` · ${formatCount(workouts, 'workout')}` : '')}
+        subtitle={describeExercise(exercise) + (showsUse ? ` · ${formatCount(workouts, 'workout')}` : '')}
         leading={<ExerciseMark exercise={exercise} />}
         trailing={retired ? <Pill text="Restore" /> : isCheckbox && <CheckDisc checked={checked} />}
         onPress={onPress}

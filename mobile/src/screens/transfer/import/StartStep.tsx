@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useSyncStatus } from '../../../hooks/data/sync';
+import { space, themedStyles } from '../../../theme';
 
 const WAYS_TO_EXPORT = {
   Strong: 'Settings, then Export Workouts',
@@ -47,24 +48,26 @@ export function StartStep({ problem, progress, onChoose }: StartStepProps) {
           </Text>
           <Text color="soft">From Strong, Hevy, FitNotes or Rackmates.</Text>
         </Column>
-        <Perk
-          icon="flash"
-          color="link"
-          title="Ready from the first set"
-          detail="Last time and the dock know your lifts"
-        />
-        <Perk
-          icon="trophy"
-          color="record"
-          title="Records at their own dates"
-          detail="They earn no XP, and nobody is notified"
-        />
-        <Perk
-          icon="eye"
-          color="gain"
-          title="You check it first"
-          detail="Nothing is saved until you confirm"
-        />
+        <Column gap="lg" style={styles.perks}>
+          <Perk
+            icon="flash"
+            color="link"
+            title="Ready from the first set"
+            detail="Your weights and reps are filled in"
+          />
+          <Perk
+            icon="trophy"
+            color="record"
+            title="Records at their own dates"
+            detail="No XP, and nobody is notified"
+          />
+          <Perk
+            icon="eye"
+            color="gain"
+            title="You check it first"
+            detail="Nothing is saved until you confirm"
+          />
+        </Column>
         <SectionTitle title="Where to get your CSV file" />
         <ListGroup>
           {Object.entries(WAYS_TO_EXPORT).map(([app, way]) => (
@@ -75,3 +78,7 @@ export function StartStep({ problem, progress, onChoose }: StartStepProps) {
     </Screen>
   );
 }
+
+const styles = themedStyles(() => ({
+  perks: { paddingVertical: space.md },
+}));

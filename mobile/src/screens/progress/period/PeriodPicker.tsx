@@ -22,7 +22,10 @@ interface PeriodPickerProps {
 function RangeFields({ period, today, onChoose }: PeriodPickerProps) {
   const { DatePicker } = useServices();
   const field = (end: 'from' | 'to', label: string, earliest: Day) => (
-    <Column grow>
+    <Column grow gap="xs">
+      <Text variant="overline" color="muted">
+        {label}
+      </Text>
       <DatePicker
         label={label}
         mode="date"

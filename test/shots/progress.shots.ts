@@ -137,7 +137,11 @@ test('long names and large numbers', async ({ openApp, newLifter }) => {
     startedAt: now - 9e7,
     sets,
   });
-  await pushChanges(lifter.api, { kind: 'exercise', exercise }, wholeWorkout(workout));
+  await pushChanges(
+    lifter.api,
+    { kind: 'exercise', id: exercise.id, value: exercise, edited: [] },
+    wholeWorkout(workout),
+  );
   const page = await openApp(lifter, { now });
   await button(page, 'Sync: All synced').waitFor();
   await shoot(page, 'log-long');

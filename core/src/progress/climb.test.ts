@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { climbOf, countPrs, historiesOf, latestRecords, openSteps } from './climb';
+import { climbOf, countPrs, historiesOf, latestRecords, openSteps, plottedSteps } from './climb';
 
 const entry = (achievedAt, weightKg, reps, exerciseId = 'bench-press') => ({
   achievedAt,
@@ -56,6 +56,16 @@ test('the free window hides older steps, but never the current record', () => {
   const [heaviest] = historiesOf([entry(march, 80, 5), entry(june, 90, 5)]);
   expect(valuesOf(openSteps(heaviest, null))).toEqual([80, 90]);
   expect(valuesOf(openSteps(heaviest, '2026-10-09'))).toEqual([90]);
+});
+
+test('a chart shows every step of the first day, and from the second day on each day’s best', () => {
+  const at = (day, minute) => new Date(2027, 0, day, 18, minute).getTime();
+  const steps = climbOf(
+    [entry(at(4, 0), 40, 5), entry(at(4, 5), 80, 5), entry(at(7, 0), 85, 5)],
+    'max_weight',
+  );
+  expect(valuesOf(plottedSteps(steps.slice(0, 2)))).toEqual([40, 80]);
+  expect(valuesOf(plottedSteps(steps))).toEqual([80, 85]);
 });
 
 test('a set that was edited upwards is still one in the PR count', () => {

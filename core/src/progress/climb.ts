@@ -65,6 +65,12 @@ export function latestRecords(entries: readonly RecordEntry[]): RecordHistory[] 
 export const openSteps = ({ steps, current }: RecordHistory, firstOpenDay: Day | null): ClimbStep[] =>
   steps.filter((step) => step === current || !isDayLocked(dayOf(step.entry.achievedAt), firstOpenDay));
 
+/** Over several days a chart shows each day's best, so that the first day's warm-up does not pass for progress. */
+export function plottedSteps(steps: readonly ClimbStep[]): readonly ClimbStep[] {
+  const bestOfDay = new Map(steps.map((step) => [dayOf(step.entry.achievedAt), step]));
+  return bestOfDay.size > 1 ? [...bestOfDay.values()] : steps;
+}
+
 /** One PR is one set, however many entries it has. Deleting its workout leaves the count as it is. */
 export const countPrs = (entries: readonly RecordEntry[]): number =>
   new Set(entries.map(({ setId }) => setId)).size;

@@ -2,7 +2,7 @@ import type { Metric } from '@rackmates/core/progress/totals';
 import type { Unit } from '@rackmates/core/weights/units';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDisplay } from '../../hooks/useDisplay';
+import { useIsNarrow } from '../../hooks/progress/useIsNarrow';
 import { radius, space, themedStyles } from '../../theme';
 import { Text } from '../ui';
 import { METRIC_WORDS } from './metrics';
@@ -16,11 +16,9 @@ interface TotalTileProps {
   children?: ReactNode;
 }
 
-const NARROW_PHONE = 380;
-
 export function TotalTile({ metric, value, unit, selected, children }: TotalTileProps) {
   const { name, brief } = METRIC_WORDS[metric];
-  const narrow = useDisplay().width < NARROW_PHONE;
+  const narrow = useIsNarrow();
   return (
     <View style={[styles.tile, narrow && styles.narrow, selected && styles.selected]}>
       <Text variant={narrow ? 'caption' : 'overline'} color="muted" numberOfLines={1} adjustsFontSizeToFit>

@@ -7,7 +7,7 @@ const yearOf = (day: Day) => day.slice(0, 4);
 /** 4 Jan – 10 Jan, with a year wherever it could be in doubt. */
 export function rangeTitle({ from, to }: DayRange, today: Day): string {
   const oneYear = yearOf(from) === yearOf(to);
-  const end = formatDay(to, oneYear && yearOf(to) === yearOf(today) ? 'date' : 'fullDate');
+  const end = formatDay(to, yearOf(to) === yearOf(today) ? 'date' : 'fullDate');
   return from === to ? end : `${formatDay(from, oneYear ? 'date' : 'fullDate')} – ${end}`;
 }
 
@@ -25,11 +25,4 @@ export function periodTitle(period: Period, today: Day): string {
     case 'custom':
       return rangeTitle(period, today);
   }
-}
-
-/** Ends the sentence "up 8% on …". */
-export function earlierPeriodName({ kind, from }: Period): string {
-  if (kind === 'month') return formatDay(from, 'month');
-  if (kind === 'year') return yearOf(from);
-  return kind === 'week' ? 'the week before' : 'the period before';
 }

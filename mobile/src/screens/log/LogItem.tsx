@@ -28,7 +28,7 @@ export const LogItem = memo(function LogItem({ row, today, unit, onOpen, onStart
     return (
       <LockedHistory
         title={`Older than ${FREE_HISTORY_DAYS} days`}
-        message="These workouts are safe. Premium opens them."
+        message="Nothing is lost. Premium opens every workout you have logged."
       />
     );
   }

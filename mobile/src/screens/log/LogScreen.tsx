@@ -12,7 +12,7 @@ import { usePremium } from '../../hooks/premium/usePremium';
 import { useOpenWorkout } from '../../hooks/progress/useOpenWorkout';
 import { useToday } from '../../hooks/useNow';
 import { useStartWorkout } from '../../hooks/workout/useStartWorkout';
-import { space, themedStyles } from '../../theme';
+import { space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { LogItem } from './LogItem';
 import { logRows, type LogRow } from './logRows';
 import { NoWorkouts } from './NoWorkouts';
@@ -70,12 +70,14 @@ export function LogScreen() {
       />
       {calendarOpen && (
         <Sheet title="Jump to a day" onClose={() => setCalendarOpen(false)}>
-          <TrainingCalendar
-            onPick={(day) => {
-              setCalendarOpen(false);
-              jumpTo(day);
-            }}
-          />
+          <View style={styles.sixWeeks}>
+            <TrainingCalendar
+              onPick={(day) => {
+                setCalendarOpen(false);
+                jumpTo(day);
+              }}
+            />
+          </View>
         </Sheet>
       )}
     </Screen>
@@ -84,4 +86,6 @@ export function LogScreen() {
 
 const styles = themedStyles(() => ({
   spaced: { paddingTop: space.md },
+  // As tall as the longest month, or the sheet would move its arrows from under the thumb.
+  sixWeeks: { minHeight: 7.5 * TOUCH_TARGET },
 }));

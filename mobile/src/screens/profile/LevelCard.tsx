@@ -5,17 +5,19 @@ import { formatNumber } from '../../format/numbers';
 import { formatWeight } from '../../format/weights';
 import { capitalise } from '../../format/words';
 import { useMe, useUnit } from '../../hooks/data/account';
+import { useIsNarrow } from '../../hooks/progress/useIsNarrow';
 
 export function LevelCard({ xp }: { xp: number }) {
   const me = useMe();
   const unit = useUnit();
+  const cramped = useIsNarrow();
   const { level, tier, xpToNext, fraction } = levelProgress(xp);
   return (
     <Card tone="action" gap="md" role="region" aria-label="Your level">
-      <Row gap="md">
-        <Avatar person={me} size={68} ring="onAction" />
+      <Row gap={cramped ? 'sm' : 'md'}>
+        <Avatar person={me} size={cramped ? 52 : 68} ring="onAction" />
         <Column grow>
-          <Text variant="cardTitle" numberOfLines={2}>
+          <Text variant={cramped ? 'heading' : 'cardTitle'} numberOfLines={3}>
             {me.displayName}
           </Text>
           <Text variant="secondary" color="onAction" numberOfLines={1}>

@@ -1,5 +1,5 @@
 import { Text } from '../../components/ui';
-import type { ColorRole } from '../../theme';
+import { themedStyles, type ColorRole } from '../../theme';
 
 interface BigFigureProps {
   value: string;
@@ -13,10 +13,14 @@ export function BigFigure({ value, unit, ...look }: BigFigureProps) {
     <Text maxFontSizeMultiplier={1.2} {...look}>
       {value}
       {unit !== undefined && (
-        <Text variant="strong" color="muted" style={{ letterSpacing: 0 }}>
+        <Text variant="strong" color="muted" style={styles.unit}>
           {` ${unit}`}
         </Text>
       )}
     </Text>
   );
 }
+
+const styles = themedStyles(() => ({
+  unit: { letterSpacing: 0 },
+}));

@@ -4,6 +4,7 @@ import type { MuscleTally } from '@rackmates/core/progress/breakdown';
 import Body, { type Slug } from 'react-native-body-highlighter';
 import { Column, Row } from '../../../components/ui';
 import { formatNames } from '../../../format/words';
+import { useIsNarrow } from '../../../hooks/progress/useIsNarrow';
 import { heatColors, palette } from '../../../theme';
 
 const PARTS: Record<Muscle, Slug[]> = {
@@ -43,6 +44,7 @@ interface BodyMapProps {
 }
 
 export function BodyMap({ muscles, onOpen }: BodyMapProps) {
+  const scale = useIsNarrow() ? 0.62 : 0.72;
   const trained = muscles.filter(({ sets }) => sets > 0).map(({ muscle }) => MUSCLE_LABELS[muscle]);
   const summary =
     trained.length > 0 ? `Most trained: ${formatNames(trained.slice(0, 3))}` : 'Nothing trained';
@@ -58,7 +60,7 @@ export function BodyMap({ muscles, onOpen }: BodyMapProps) {
     <Row accessible role="img" aria-label={`Muscle heatmap. ${summary}`} centered>
       {SIDES.map((side) => (
         <Column key={side} aria-hidden grow centered>
-          <Body side={side} data={parts} scale={0.62} border="none" onBodyPartPress={openPart} />
+          <Body side={side} data={parts} scale={scale} border="none" onBodyPartPress={openPart} />
         </Column>
       ))}
     </Row>

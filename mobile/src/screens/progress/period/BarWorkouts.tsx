@@ -15,7 +15,7 @@ interface BarWorkoutsProps {
   zoom?: { label: string; onPress: () => void };
 }
 
-const MOST_LISTED = 7;
+const MOST_LISTED = 4;
 
 export function BarWorkouts({ bar: { workouts }, today, zoom }: BarWorkoutsProps) {
   const unit = useUnit();

@@ -19,7 +19,7 @@ export function ChangeMark({ change, against }: { change: Change; against?: stri
   return (
     <Row accessible role="img" aria-label={speakChange(change) + ending} style={styles.mark}>
       <Icon name={icon} size={13} color={color} />
-      <Text variant="caption" color={color} style={styles.words}>
+      <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.words}>
         {(change.percent ? `${formatNumber(change.percent)}%` : word) + ending}
       </Text>
     </Row>

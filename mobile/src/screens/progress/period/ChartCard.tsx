@@ -1,43 +1,29 @@
 import { barUnit, periodOfBar } from '@rackmates/core/progress/bars';
-import { changeBetween } from '@rackmates/core/progress/comparison';
+import type { Change } from '@rackmates/core/progress/comparison';
 import type { Period } from '@rackmates/core/progress/period';
 import type { Metric } from '@rackmates/core/progress/totals';
-import { isWithin, type Day } from '@rackmates/core/time/day';
+import type { Day } from '@rackmates/core/time/day';
 import { useState } from 'react';
 import { BarChart } from '../../../components/charts/BarChart';
 import { METRIC_WORDS, speakTotal } from '../../../components/progress/metrics';
-import { earlierPeriodName } from '../../../components/progress/periodWords';
 import { Card, Column, IconButton, Row, Text } from '../../../components/ui';
 import { useUnit } from '../../../hooks/data/account';
+import { space, themedStyles } from '../../../theme';
 import { BigFigure } from '../BigFigure';
 import { axisLabel, barTitle } from './barWords';
 import { BarWorkouts } from './BarWorkouts';
-import { ChangeMark } from './ChangeMark';
+import { Comparison } from './Comparison';
 import type { PeriodFigures } from './usePeriodFigures';
 
 interface ChartCardProps {
   figures: PeriodFigures;
   metric: Metric;
+  change: Change | null;
   today: Day;
   onZoom: (period: Period) => void;
 }
 
-function Comparison({ figures: { period, totals, before }, metric, today }: ChartCardProps) {
-  if (!before) return null;
-  if (!before.totals) {
-    return (
-      <Text variant="caption" color="muted">
-        Comparison with {earlierPeriodName(before.period)} is locked
-      </Text>
-    );
-  }
-  const sameTime = `this time last ${period.kind === 'custom' ? 'period' : period.kind}`;
-  const against = isWithin(today, period) ? sameTime : earlierPeriodName(before.period);
-  return <ChangeMark change={changeBetween(before.totals[metric], totals[metric])} against={against} />;
-}
-
-export function ChartCard(props: ChartCardProps) {
-  const { figures, metric, today, onZoom } = props;
+export function ChartCard({ figures, metric, change, today, onZoom }: ChartCardProps) {
   const { period, bars, totals } = figures;
   const unit = useUnit();
   const [picked, setPicked] = useState<{ period: Period; index: number } | null>(null);
@@ -55,29 +41,34 @@ export function ChartCard(props: ChartCardProps) {
 
   return (
     <Card gap="sm">
-      <Row gap="sm">
-        <Column grow>
+      <Column>
+        <Row spread gap="sm">
           <Text variant="overline" color="muted" numberOfLines={1}>
             {title ? `${name} · ${title}` : name}
           </Text>
-          <Row spread wrap>
-            <BigFigure
-              variant="title"
-              value={full(value, unit)}
-              unit={metric === 'volumeKg' ? unit : undefined}
-            />
-            {!bar && <Comparison {...props} />}
-          </Row>
-        </Column>
+          {!bar && <Comparison figures={figures} change={change} today={today} />}
+        </Row>
+        <BigFigure
+          variant="title"
+          value={full(value, unit)}
+          unit={metric === 'volumeKg' ? unit : undefined}
+        />
         {bar && (
           <IconButton
             label="Show the whole period"
-            icon="close"
-            ground="track"
+            icon="close-circle"
+            color="muted"
+            ground="clear"
+            style={styles.clear}
             onPress={() => setPicked(null)}
           />
         )}
-      </Row>
+      </Column>
+      {totals.workouts === 0 && (
+        <Text variant="secondary" color="muted" centered style={styles.overChart}>
+          No workouts in this period
+        </Text>
+      )}
       <BarChart
         values={values}
         labelAt={(index) => axisLabel(bars[index]?.from ?? period.from, span, period)}
@@ -100,3 +91,8 @@ export function ChartCard(props: ChartCardProps) {
     </Card>
   );
 }
+
+const styles = themedStyles(() => ({
+  clear: { position: 'absolute', right: -space.md, bottom: -space.xs },
+  overChart: { position: 'absolute', top: 100, left: 0, right: 0 },
+}));

@@ -1,26 +1,26 @@
-import { changeBetween } from '@rackmates/core/progress/comparison';
-import { METRICS, type Metric } from '@rackmates/core/progress/totals';
+import type { Change } from '@rackmates/core/progress/comparison';
+import { METRICS, type Metric, type Totals } from '@rackmates/core/progress/totals';
 import { View } from 'react-native';
 import { speakTotal } from '../../../components/progress/metrics';
 import { tileGrid, TotalTile } from '../../../components/progress/TotalTile';
 import { Tap } from '../../../components/ui';
 import { useUnit } from '../../../hooks/data/account';
 import { ChangeMark, speakChange } from './ChangeMark';
-import type { PeriodFigures } from './usePeriodFigures';
 
 interface TotalTilesProps {
-  figures: PeriodFigures;
+  totals: Totals;
+  changeOf: (metric: Metric) => Change | null;
   charted: Metric;
   onChart: (metric: Metric) => void;
 }
 
 /** The six totals. The one that is chosen is charted. */
-export function TotalTiles({ figures: { totals, before }, charted, onChart }: TotalTilesProps) {
+export function TotalTiles({ totals, changeOf, charted, onChart }: TotalTilesProps) {
   const unit = useUnit();
   return (
     <View role="radiogroup" aria-label="Totals" style={tileGrid.rows}>
       {METRICS.map((metric) => {
-        const change = before?.totals && changeBetween(before.totals[metric], totals[metric]);
+        const change = changeOf(metric);
         return (
           <Tap
             key={metric}

@@ -1,4 +1,4 @@
-import type { ClimbStep } from '@rackmates/core/progress/climb';
+import { plottedSteps, type ClimbStep } from '@rackmates/core/progress/climb';
 import type { RecordKind } from '@rackmates/core/records/record';
 import { dayOf, daysBetween, type Day } from '@rackmates/core/time/day';
 import { useState } from 'react';
@@ -6,14 +6,16 @@ import { StepChart } from '../../../components/charts/StepChart';
 import { Card, Column, Icon, Pill, Row, Text } from '../../../components/ui';
 import { formatDay, formatNearDay } from '../../../format/dates';
 import { formatCount, formatNumber } from '../../../format/numbers';
+import { formatRecord, KIND_NAMES, shownRecord } from '../../../format/records';
 import { useUnit } from '../../../hooks/data/account';
 import { useServices } from '../../../hooks/useServices';
+import { themedStyles } from '../../../theme';
 import { BigFigure } from '../BigFigure';
-import { chartPoints, formatRecord, KIND_NAMES, shownRecord } from './recordWords';
+import { chartPoints } from './chartPoints';
 
 interface ClimbCardProps {
   kind: RecordKind;
-  steps: readonly ClimbStep[];
+  climb: readonly ClimbStep[];
   lockedSteps: number;
   today: Day;
 }
@@ -23,7 +25,8 @@ const since = (day: Day, today: Day) =>
     ? 'today'
     : `since ${formatDay(day, daysBetween(day, today) > 180 ? 'shortMonthYear' : 'date')}`;
 
-export function ClimbCard({ kind, steps, lockedSteps, today }: ClimbCardProps) {
+export function ClimbCard({ kind, climb, lockedSteps, today }: ClimbCardProps) {
+  const steps = plottedSteps(climb);
   const unit = useUnit();
   const { haptics } = useServices();
   // Counted back from the current record, so that unlocking earlier steps does not move the choice.
@@ -55,8 +58,13 @@ export function ClimbCard({ kind, steps, lockedSteps, today }: ClimbCardProps) {
             value={formatNumber(shownRecord(kind, step.value, unit))}
             unit={kind === 'max_reps' ? 'reps' : unit}
           />
+          {last === 0 && lockedSteps === 0 && (
+            <Text variant="secondary" color="muted" grow style={styles.rise}>
+              Beat it to start the climb
+            </Text>
+          )}
           {step !== first && (
-            <Text variant="caption" color="gain" grow style={{ textAlign: 'right' }}>
+            <Text variant="caption" color="gain" grow style={styles.rise}>
               <Icon name="caret-up" size={12} color="gain" /> {riseTo(step)}
             </Text>
           )}
@@ -82,3 +90,7 @@ export function ClimbCard({ kind, steps, lockedSteps, today }: ClimbCardProps) {
     </Card>
   );
 }
+
+const styles = themedStyles(() => ({
+  rise: { textAlign: 'right' },
+}));

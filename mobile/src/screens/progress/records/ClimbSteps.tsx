@@ -4,13 +4,13 @@ import { dayOf, type Day } from '@rackmates/core/time/day';
 import { useMemo } from 'react';
 import { Icon, ListRow, Notice, Row, Text } from '../../../components/ui';
 import { formatNearDay } from '../../../format/dates';
+import { formatRecord, formatRise } from '../../../format/records';
 import { formatWeight } from '../../../format/weights';
 import { useUnit } from '../../../hooks/data/account';
 import { useDigests } from '../../../hooks/data/digests';
 import { useAllTime } from '../../../hooks/progress/useAllTime';
 import { useOpenWorkout } from '../../../hooks/progress/useOpenWorkout';
 import { FoldedList } from '../FoldedList';
-import { formatRecord } from './recordWords';
 
 interface ClimbStepsProps {
   kind: RecordKind;
@@ -38,7 +38,7 @@ export function ClimbSteps({ kind, steps, today }: ClimbStepsProps) {
         trailing={
           <Row gap="sm">
             <Text variant="caption" color={gain === null ? 'muted' : 'gain'}>
-              {gain === null ? 'First' : `+${formatRecord(kind, gain, unit)}`}
+              {formatRise({ kind, rise: gain }, unit)}
             </Text>
             <Icon name="chevron-forward" size={18} color={workout ? 'muted' : 'clear'} />
           </Row>

@@ -1,20 +1,26 @@
-import { openSteps, type RecordHistory } from '@rackmates/core/progress/climb';
+import { openSteps, plottedSteps, type RecordHistory } from '@rackmates/core/progress/climb';
 import { dayOf, type Day } from '@rackmates/core/time/day';
 import { useNavigation } from '@react-navigation/native';
 import { Sparkline } from '../../../components/charts/Sparkline';
 import { Column, Icon, ListRow, Row, Text } from '../../../components/ui';
 import { formatNearDay } from '../../../format/dates';
+import { formatRecord, KIND_NAMES } from '../../../format/records';
 import { useExerciseLookup, useUnit } from '../../../hooks/data/account';
-import { usePremium } from '../../../hooks/premium/usePremium';
 import { themedStyles } from '../../../theme';
-import { chartPoints, formatRecord, KIND_NAMES } from './recordWords';
+import { chartPoints } from './chartPoints';
 
-export function RecordRow({ history, today }: { history: RecordHistory; today: Day }) {
+interface RecordRowProps {
+  history: RecordHistory;
+  today: Day;
+  firstOpenDay: Day | null;
+}
+
+export function RecordRow({ history, today, firstOpenDay }: RecordRowProps) {
   const { exerciseId, kind, current } = history;
   const navigation = useNavigation();
   const unit = useUnit();
   const { name } = useExerciseLookup()(exerciseId);
-  const steps = openSteps(history, usePremium().firstOpenDay);
+  const steps = openSteps(history, firstOpenDay);
   const value = formatRecord(kind, current.value, unit);
   return (
     <ListRow
@@ -29,7 +35,7 @@ export function RecordRow({ history, today }: { history: RecordHistory; today: D
           </Text>
           <Row gap="xs">
             {steps.length < history.steps.length && <Icon name="lock-closed" size={12} color="muted" />}
-            <Sparkline points={chartPoints(kind, steps, unit)} />
+            <Sparkline points={chartPoints(kind, plottedSteps(steps), unit)} />
           </Row>
         </Column>
       }

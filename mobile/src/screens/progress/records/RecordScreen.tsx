@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { LockedHistory } from '../../../components/progress/LockedHistory';
 import { Unread } from '../../../components/progress/Unread';
 import { EmptyState, Header, Screen, Scroll, SectionTitle, Segments } from '../../../components/ui';
+import { KIND_NAMES } from '../../../format/records';
 import { useExerciseLookup } from '../../../hooks/data/account';
 import { useRecordEntries } from '../../../hooks/data/records';
 import { usePremium } from '../../../hooks/premium/usePremium';
@@ -14,7 +15,6 @@ import type { ScreenProps } from '../../../navigation/screenTable';
 import { ClimbCard } from './ClimbCard';
 import { ClimbSteps } from './ClimbSteps';
 import { NoRecords } from './NoRecords';
-import { KIND_NAMES } from './recordWords';
 import { RepBests } from './RepBests';
 
 const BY_REPS = { value: 'by_reps', label: 'By reps' } as const;
@@ -25,7 +25,7 @@ function Climb({ history, today }: { history: RecordHistory; today: Day }) {
   const lockedSteps = history.steps.length - steps.length;
   return (
     <>
-      <ClimbCard kind={kind} steps={steps} lockedSteps={lockedSteps} today={today} />
+      <ClimbCard kind={kind} climb={steps} lockedSteps={lockedSteps} today={today} />
       <SectionTitle title="How it climbed" />
       <ClimbSteps kind={kind} steps={steps} today={today} />
       {lockedSteps > 0 && (

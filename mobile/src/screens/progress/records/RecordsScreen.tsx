@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { Unread } from '../../../components/progress/Unread';
 import { Card, EmptyState, Header, pageContent, Screen, SearchField } from '../../../components/ui';
 import { useExerciseLookup } from '../../../hooks/data/account';
+import { usePremium } from '../../../hooks/premium/usePremium';
 import { useToday } from '../../../hooks/useNow';
 import { space, themedStyles } from '../../../theme';
 import { NoRecords } from './NoRecords';
@@ -12,6 +13,7 @@ import { useLatestRecords } from './useLatestRecords';
 
 export function RecordsScreen() {
   const today = useToday();
+  const { firstOpenDay } = usePremium();
   const exerciseOf = useExerciseLookup();
   const { data: records, ...reading } = useLatestRecords();
   const [typed, setTyped] = useState('');
@@ -41,7 +43,7 @@ export function RecordsScreen() {
         keyExtractor={({ exerciseId }) => exerciseId}
         renderItem={({ item }) => (
           <Card flush style={styles.row}>
-            <RecordRow history={item} today={today} />
+            <RecordRow history={item} today={today} firstOpenDay={firstOpenDay} />
           </Card>
         )}
         ListEmptyComponent={whyEmpty()}

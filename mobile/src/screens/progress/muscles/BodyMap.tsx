@@ -38,12 +38,13 @@ const SIDES = ['front', 'back'] as const;
 export const heatColor = (heat: number): string => heatColors[heat - 1] ?? palette.field;
 
 interface BodyMapProps {
+  periodName: string;
   /** Ranked. */
   muscles: readonly MuscleTally[];
   onOpen: (muscle: Muscle) => void;
 }
 
-export function BodyMap({ muscles, onOpen }: BodyMapProps) {
+export function BodyMap({ periodName, muscles, onOpen }: BodyMapProps) {
   const scale = useIsNarrow() ? 0.62 : 0.72;
   const trained = muscles.filter(({ sets }) => sets > 0).map(({ muscle }) => MUSCLE_LABELS[muscle]);
   const summary =
@@ -57,7 +58,7 @@ export function BodyMap({ muscles, onOpen }: BodyMapProps) {
     if (muscle) onOpen(muscle);
   };
   return (
-    <Row accessible role="img" aria-label={`Muscle heatmap. ${summary}`} centered>
+    <Row accessible role="img" aria-label={`Muscle heatmap, ${periodName}. ${summary}`} centered>
       {SIDES.map((side) => (
         <Column key={side} aria-hidden grow centered>
           <Body side={side} data={parts} scale={scale} border="none" onBodyPartPress={openPart} />

@@ -2,8 +2,8 @@ import type { Muscle } from '@rackmates/core/exercises/exercise';
 import { MUSCLE_LABELS } from '@rackmates/core/exercises/labels';
 import { FREE_HISTORY_DAYS, isDayLocked } from '@rackmates/core/premium/gates';
 import { lastTrained, type MuscleTally } from '@rackmates/core/progress/breakdown';
+import type { ExerciseTally } from '@rackmates/core/workouts/digest';
 import { useNavigation } from '@react-navigation/native';
-import { periodTitle } from '../../../components/progress/periodWords';
 import { ReadOnlyTiles } from '../../../components/progress/ReadOnlyTiles';
 import { Unread } from '../../../components/progress/Unread';
 import { Column, Divider, ListRow, Sheet } from '../../../components/ui';
@@ -16,15 +16,16 @@ import { useOpenWorkout } from '../../../hooks/progress/useOpenWorkout';
 import { useToday } from '../../../hooks/useNow';
 import { space, themedStyles } from '../../../theme';
 import { ExerciseTotals } from '../ExerciseTotals';
-import type { PeriodFigures } from '../period/usePeriodFigures';
 
 interface MuscleSheetProps {
   tally: MuscleTally;
-  figures: PeriodFigures;
+  /** Every exercise of the period. */
+  exercises: readonly ExerciseTally[];
+  periodName: string;
   onClose: () => void;
 }
 
-export function MuscleSheet({ tally, figures, onClose }: MuscleSheetProps) {
+export function MuscleSheet({ tally, exercises, periodName, onClose }: MuscleSheetProps) {
   const navigation = useNavigation();
   const today = useToday();
   const exerciseOf = useExerciseLookup();
@@ -32,7 +33,7 @@ export function MuscleSheet({ tally, figures, onClose }: MuscleSheetProps) {
   const { firstOpenDay } = usePremium();
   const history = useDigests(useAllTime());
   const muscleOf = (exerciseId: string): Muscle => exerciseOf(exerciseId).primaryMuscle;
-  const exercises = figures.exercises.filter(({ exerciseId }) => muscleOf(exerciseId) === tally.muscle);
+  const own = exercises.filter(({ exerciseId }) => muscleOf(exerciseId) === tally.muscle);
   const last = history.data && lastTrained(history.data, tally.muscle, muscleOf);
   const leaveTo = (go: () => unknown) => {
     onClose();
@@ -56,17 +57,13 @@ export function MuscleSheet({ tally, figures, onClose }: MuscleSheetProps) {
   }
 
   return (
-    <Sheet
-      title={MUSCLE_LABELS[tally.muscle]}
-      subtitle={periodTitle(figures.period, today)}
-      onClose={onClose}
-    >
+    <Sheet title={MUSCLE_LABELS[tally.muscle]} subtitle={periodName} onClose={onClose}>
       <ReadOnlyTiles metrics={['sets', 'reps', 'volumeKg']} totals={tally} />
       <Column style={styles.flush}>
         {lastTime()}
-        {exercises.length > 0 && <Divider />}
+        {own.length > 0 && <Divider />}
         <ExerciseTotals
-          exercises={exercises}
+          exercises={own}
           onOpen={(exerciseId) => leaveTo(() => navigation.navigate('Record', { exerciseId }))}
         />
       </Column>

@@ -1,7 +1,9 @@
 import type { Muscle } from '@rackmates/core/exercises/exercise';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { periodTitle } from '../../../components/progress/periodWords';
 import { Card, Row, Text } from '../../../components/ui';
+import { useToday } from '../../../hooks/useNow';
 import { heatColors, themedStyles } from '../../../theme';
 import type { PeriodFigures } from '../period/usePeriodFigures';
 import { BodyMap } from './BodyMap';
@@ -31,6 +33,7 @@ function Legend() {
 
 export function MusclesCard({ figures }: { figures: PeriodFigures }) {
   const [opened, setOpened] = useState<Muscle | null>(null);
+  const periodName = periodTitle(figures.period, useToday());
   const tally = figures.muscles.find(({ muscle }) => muscle === opened);
   return (
     <Card gap="xs">
@@ -40,9 +43,16 @@ export function MusclesCard({ figures }: { figures: PeriodFigures }) {
         </Text>
         <Legend />
       </Row>
-      <BodyMap muscles={figures.muscles} onOpen={setOpened} />
+      <BodyMap periodName={periodName} muscles={figures.muscles} onOpen={setOpened} />
       <MuscleRanking muscles={figures.muscles} onOpen={setOpened} />
-      {tally && <MuscleSheet tally={tally} figures={figures} onClose={() => setOpened(null)} />}
+      {tally && (
+        <MuscleSheet
+          tally={tally}
+          exercises={figures.exercises}
+          periodName={periodName}
+          onClose={() => setOpened(null)}
+        />
+      )}
     </Card>
   );
 }

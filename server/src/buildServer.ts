@@ -1,6 +1,5 @@
 import type { RouteAccess } from '@rackmates/core/api/contract';
 import { SECOND } from '@rackmates/core/time/spans';
-import { sessionFinder } from './auth/sessions';
 import type { Context, Services } from './context';
 import { databaseOn } from './db/database';
 import { openPool } from './db/pool';
@@ -32,8 +31,7 @@ export async function buildServer(
   const pool = openPool(DATABASE_URL, DATABASE_POOL_SIZE, onLost);
   const adapterPool = openPool(DATABASE_URL, ADAPTER_CONNECTIONS, onLost);
   const db = databaseOn(pool);
-  const findSession = sessionFinder(db);
-  const sockets = createSocketServer(app, db, findSession);
+  const sockets = createSocketServer(app, db);
   const context: Context = { ...services, db, realtime: sockets.realtime, log: app.log };
 
   const routes: ServedRoute[] = [];
@@ -43,7 +41,7 @@ export async function buildServer(
   const socketHandlers: SocketHandlers = {};
   const jobs: Job[] = [{ name: 'drop ended sessions', everyMs: 30 * SECOND, run: sockets.dropEndedSessions }];
   for (const feature of [...createFeatures(context), ...moreFeatures(context)]) {
-    await app.register(async (scope) => feature.routes?.(createServe(scope, findSession), scope));
+    await app.register(async (scope) => feature.routes?.(createServe(scope, db), scope));
     Object.assign(socketHandlers, feature.socketEvents);
     jobs.push(...(feature.jobs ?? []));
   }

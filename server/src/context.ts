@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { Stores } from './billing/stores';
-import type { Database } from './db/database';
+import type { PooledDatabase } from './db/database';
 import type { Mailer } from './mail/mailer';
 import type { Realtime } from './realtime/realtime';
 import type { Settings } from './settings';
@@ -16,7 +16,7 @@ export interface Services {
 
 /** What the server hands to each feature. */
 export interface Context extends Services {
-  db: Database;
+  db: PooledDatabase;
   realtime: Realtime;
   log: FastifyBaseLogger;
 }

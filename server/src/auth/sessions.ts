@@ -1,8 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { DAY } from '@rackmates/core/time/spans';
-import { and, eq, isNull, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, notExists } from 'drizzle-orm';
 import { isAnyOf } from '../db/bulk';
 import type { Database } from '../db/database';
+import { prepared, type Slot } from '../db/prepared';
 import { users, type User } from '../users/tables';
 import { sha256 } from './hashes';
 import { sessions } from './tables';
@@ -16,18 +17,17 @@ export interface Session {
   user: User | null;
 }
 
-export type FindSession = (token: string) => Promise<Session | undefined>;
-
-/** A suspended account's sessions are not found. Prepared, because every request runs it. */
-export function sessionFinder(db: Database): FindSession {
-  const query = db
+const selectSession = prepared('select_session', (db, slot: Slot<{ tokenHash: string }>) =>
+  db
     .select({ tokenHash: sessions.tokenHash, email: sessions.email, user: users })
     .from(sessions)
     .leftJoin(users, eq(users.email, sessions.email))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isNull(users.suspendedAt)))
-    .prepare('find_session');
-  return async (token) => (await query.execute({ tokenHash: sha256(token) }))[0];
-}
+    .where(and(eq(sessions.tokenHash, slot('tokenHash')), isNull(users.suspendedAt))),
+);
+
+/** A suspended account's sessions are not found. */
+export const findSession = async (db: Database, token: string): Promise<Session | undefined> =>
+  (await selectSession(db, { tokenHash: sha256(token) }))[0];
 
 export async function openSession(db: Database, email: string, now: number): Promise<string> {
   const token = randomBytes(32).toString('base64url');

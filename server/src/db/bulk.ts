@@ -1,20 +1,31 @@
-import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Slot } from './prepared';
 
-/** Like `inArray`, but with one parameter however long the list is. */
-export const isAnyOf = (value: SQLWrapper, list: readonly string[]): SQL =>
-  sql`${value} = any(${sql.param(list)})`;
+/** Like `inArray`, but with one parameter however long the list is, so the list can be a prepared query's slot. */
+export const isAnyOf = (value: SQLWrapper, list: readonly string[] | SQL): SQL =>
+  sql`${value} = any(${list instanceof SQL ? list : sql.param(list)})`;
+
+/** Rows turned on their side: for each field, its value in every row. */
+export type ByColumn = Record<string, unknown[]>;
+
+export const byColumn = <Table extends PgTable>(table: Table, rows: Table['$inferSelect'][]): ByColumn =>
+  Object.fromEntries(
+    Object.entries(getTableColumns(table)).map(([field, column]) => [
+      field,
+      rows.map((row) => (row[field] === null ? null : column.mapToDriverValue(row[field]))),
+    ]),
+  );
 
 /**
- * Whole rows for `insert(table).select(…)`, with one parameter for each column. `values()` takes one for each
- * cell, which is slow for thousands of rows and fails past 65,535. Not for tables with array columns.
+ * For a prepared `insert(table).select(…)` that takes any number of whole rows, `byColumn`. `values()` needs a
+ * parameter for each cell, which is slow for thousands of rows. Not for tables with array columns.
  */
-export function manyRows<Table extends PgTable>(table: Table, rows: Table['$inferSelect'][]): SQL {
-  const columns = Object.entries(getTableColumns(table)).map(([field, column]) => {
-    const cells = rows.map((row) => (row[field] === null ? null : column.mapToDriverValue(row[field])));
-    return sql`${sql.param(cells)}::${sql.raw(column.getSQLType())}[]`;
-  });
+export function manyRows(table: PgTable, slot: Slot<ByColumn>): SQL {
+  const columns = Object.entries(getTableColumns(table)).map(
+    ([field, column]) => sql`${slot(field)}::${sql.raw(column.getSQLType())}[]`,
+  );
   return sql`select * from unnest(${sql.join(columns, sql`, `)})`;
 }
 

@@ -1,8 +1,11 @@
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import type { Client, Pool } from 'pg';
+import type { Client, Pool, PoolClient } from 'pg';
 
 /** The database itself, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
-export const databaseOn = (client: Pool | Client): Database => drizzle({ client, casing: 'snake_case' });
+export type PooledDatabase = Database & { $client: Pool };
+
+export const databaseOn = <Link extends Pool | PoolClient | Client>(client: Link) =>
+  drizzle({ client, casing: 'snake_case' });

@@ -1,5 +1,7 @@
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import type { FastifyBaseLogger } from 'fastify';
-import type { Database } from './database';
+import type { PoolClient } from 'pg';
+import { databaseOn, type Database, type PooledDatabase } from './database';
 
 export interface Transaction {
   tx: Database;
@@ -7,12 +9,30 @@ export interface Transaction {
   afterCommit: (effect: () => unknown) => void;
 }
 
+const byConnection = new WeakMap<PoolClient, Database>();
+
+/** Unlike `db.transaction`, this keeps one Drizzle session for each connection, and so its prepared queries. */
+async function transact<Result>(
+  db: PooledDatabase,
+  work: (tx: Database) => Promise<Result>,
+  config?: PgTransactionConfig,
+) {
+  const connection = await db.$client.connect();
+  try {
+    const onConnection = byConnection.get(connection) ?? databaseOn(connection);
+    byConnection.set(connection, onConnection);
+    return await onConnection.transaction(work, config);
+  } finally {
+    connection.release();
+  }
+}
+
 export async function inTransaction<Result>(
-  { db, log }: { db: Database; log: FastifyBaseLogger },
+  { db, log }: { db: PooledDatabase; log: FastifyBaseLogger },
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const effects: (() => unknown)[] = [];
-  const result = await db.transaction((tx) => work({ tx, afterCommit: (effect) => effects.push(effect) }));
+  const result = await transact(db, (tx) => work({ tx, afterCommit: (effect) => effects.push(effect) }));
   for (const effect of effects) {
     try {
       await effect();
@@ -24,5 +44,7 @@ export async function inTransaction<Result>(
 }
 
 /** Several reads that all see the database as it was at the first. */
-export const inSnapshot = <Result>(db: Database, read: (tx: Database) => Promise<Result>): Promise<Result> =>
-  db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
+export const inSnapshot = <Result>(
+  db: PooledDatabase,
+  read: (tx: Database) => Promise<Result>,
+): Promise<Result> => transact(db, read, { isolationLevel: 'repeatable read', accessMode: 'read only' });

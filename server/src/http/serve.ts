@@ -1,7 +1,8 @@
 import type { RouteAccess, RouteContract, RouteReply, RouteRequest } from '@rackmates/core/api/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { FindSession, Session } from '../auth/sessions';
+import { findSession, type Session } from '../auth/sessions';
+import type { Database } from '../db/database';
 import type { User } from '../users/tables';
 import { Refused, signedOut } from './Refused';
 
@@ -64,7 +65,7 @@ function refuseCaller(access: RouteAccess, session: Session | undefined): Refuse
 }
 
 export const createServe =
-  (app: FastifyInstance, findSession: FindSession): Serve =>
+  (app: FastifyInstance, db: Database): Serve =>
   (route, handler, { bodyLimit, perMinute } = {}) => {
     const { method, url, access = 'lifter' } = route;
     app.route({
@@ -76,7 +77,7 @@ export const createServe =
       // The rate limit runs between these two hooks: it knows the caller, and counts those who are turned away.
       async onRequest(request) {
         const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-        if (token && access !== 'public') request.session = await findSession(token);
+        if (token && access !== 'public') request.session = await findSession(db, token);
       },
       preParsing: (request, _reply, _payload, done) => done(refuseCaller(access, request.session)),
       async handler(request, reply) {

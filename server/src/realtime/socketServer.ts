@@ -2,7 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
-import { stillOpen, type FindSession } from '../auth/sessions';
+import { findSession, stillOpen } from '../auth/sessions';
 import type { Database } from '../db/database';
 import { signedOut } from '../http/Refused';
 import { toRefused } from '../http/toRefused';
@@ -19,7 +19,7 @@ interface SocketOwner {
 }
 
 /** Each socket is in two rooms, named by its user's id and by its session's hash. */
-export function createSocketServer({ server, log }: FastifyInstance, db: Database, findSession: FindSession) {
+export function createSocketServer({ server, log }: FastifyInstance, db: Database) {
   const io = new Server<DefaultEventsMap, DefaultEventsMap, DefaultEventsMap, SocketOwner>(server, {
     transports: ['websocket'],
     serveClient: false,
@@ -28,7 +28,7 @@ export function createSocketServer({ server, log }: FastifyInstance, db: Databas
 
   async function lifterBehind(socket: Socket) {
     const token: unknown = socket.handshake.auth.token;
-    const session = typeof token === 'string' ? await findSession(token) : undefined;
+    const session = typeof token === 'string' ? await findSession(db, token) : undefined;
     if (!session?.user) throw signedOut();
     return { user: session.user, tokenHash: session.tokenHash };
   }

@@ -1,8 +1,13 @@
 import { recordValues, type RecordEntry } from '@rackmates/core/records/record';
 import type { SQL } from 'drizzle-orm';
-import { manyRows } from '../db/bulk';
+import { byColumn, manyRows, type ByColumn } from '../db/bulk';
 import type { Database } from '../db/database';
+import { prepared, type Slot } from '../db/prepared';
 import { personalRecords } from './tables';
+
+const insertRecords = prepared('insert_records', (db, slot: Slot<ByColumn>) =>
+  db.insert(personalRecords).select(manyRows(personalRecords, slot)).onConflictDoNothing(),
+);
 
 export async function addRecordEntries(
   tx: Database,
@@ -16,7 +21,7 @@ export async function addRecordEntries(
       return { ...entry, userId, kind, valueKg, setEntryId: setId };
     }),
   );
-  await tx.insert(personalRecords).select(manyRows(personalRecords, rows)).onConflictDoNothing();
+  await insertRecords(tx, byColumn(personalRecords, rows));
 }
 
 /** Entries as devices sent them, oldest first: the rows of one entry's kinds are put back together. */

@@ -8,13 +8,13 @@ import { Refused } from '../http/Refused';
 import { addRecordEntries, readRecordEntries } from '../records/queries';
 import { personalRecords } from '../records/tables';
 import { readDeletedIds } from '../workouts/deleteWorkouts';
-import { readWorkouts } from '../workouts/readWorkouts';
-import { deletedWorkouts, workouts } from '../workouts/tables';
+import { readOwnWorkouts } from '../workouts/readWorkouts';
+import { deletedWorkouts } from '../workouts/tables';
 import type { AccountWrite } from './accountWrite';
 import { storeOutcomes, type Outcome } from './storeOutcomes';
 
 async function readHeld({ tx, user }: AccountWrite, ids: string[]) {
-  const stored = await readWorkouts(tx, and(eq(workouts.userId, user.id), isAnyOf(workouts.id, ids)));
+  const stored = await readOwnWorkouts(tx, user.id, ids);
   const held = new Map<string, HeldWorkout>(stored.map((workout) => [workout.id, workout]));
   if (ids.every((id) => held.has(id))) return held;
   const tombstones = and(eq(deletedWorkouts.userId, user.id), isAnyOf(deletedWorkouts.id, ids));

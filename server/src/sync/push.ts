@@ -2,7 +2,9 @@ import type { Refusal } from '@rackmates/core/api/contract';
 import { isWorkoutChange, type Change } from '@rackmates/core/sync/change';
 import type { Verdict } from '@rackmates/core/sync/contract';
 import { readChange } from '@rackmates/core/sync/readChange';
+import { byColumn, manyRows, type ByColumn } from '../db/bulk';
 import { isBadData } from '../db/errors';
+import { prepared, type Slot } from '../db/prepared';
 import { Refused } from '../http/Refused';
 import type { AccountWrite, WriteAccount } from './accountWrite';
 import { applySetupChanges } from './applySetupChanges';
@@ -19,13 +21,18 @@ interface Item {
   change: Change;
 }
 
+const insertReceipts = prepared('insert_receipts', (db, slot: Slot<ByColumn>) =>
+  db
+    .insert(syncReceipts)
+    .select(manyRows(syncReceipts, slot))
+    .onConflictDoNothing()
+    .returning({ itemId: syncReceipts.itemId }),
+);
+
 /** Leaves a receipt for each item, and gives the changes of those that had none. */
 async function firstArrivals({ tx, user, now }: AccountWrite, items: Item[]): Promise<Change[]> {
-  const receipts = await tx
-    .insert(syncReceipts)
-    .values(items.map(({ id }) => ({ userId: user.id, itemId: id, appliedAt: now })))
-    .onConflictDoNothing()
-    .returning({ itemId: syncReceipts.itemId });
+  const rows = items.map(({ id }) => ({ userId: user.id, itemId: id, appliedAt: now }));
+  const receipts = await insertReceipts(tx, byColumn(syncReceipts, rows));
   const unseen = new Set(receipts.map(({ itemId }) => itemId));
   return items.filter(({ id }) => unseen.delete(id.toLowerCase())).map(({ change }) => change);
 }

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { sha256 } from '../auth/hashes';
 import type { Database } from '../db/database';
 import { violates } from '../db/errors';
+import { prepared, type Slot } from '../db/prepared';
 import { Refused, signedOut } from '../http/Refused';
 import { users, type User } from './tables';
 
@@ -39,9 +40,17 @@ export async function changeProfile(db: Database, user: User, changes: ProfileCh
   }
 }
 
+const selectLocked = prepared('lock_user', (db, slot: Slot<{ userId: string }>) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, slot('userId')))
+    .for('no key update'),
+);
+
 /** Makes one account's writes take turns. It does not hold up other people's rows that refer to the user. */
 export async function lockUser(tx: Database, userId: string): Promise<User> {
-  const [user] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update');
+  const [user] = await selectLocked(tx, { userId });
   if (!user) throw signedOut();
   return user;
 }

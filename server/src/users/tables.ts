@@ -1,7 +1,7 @@
 import type { Preferences } from '@rackmates/core/users/preferences';
 import { UNITS } from '@rackmates/core/weights/units';
 import { sql } from 'drizzle-orm';
-import { boolean, check, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { inRange, instant, kilograms, lengthInRange, stamp } from '../db/columns';
 
 export const unitEnum = pgEnum('unit', UNITS);
@@ -27,6 +27,7 @@ export const users = pgTable(
     createdAt: instant().notNull(),
   },
   (table) => [
+    index('users_by_handle_prefix').on(table.handle.op('text_pattern_ops')),
     check('users_handle_form', sql`${table.handle} ~ '^[a-z0-9_]{3,20}$'`),
     check('users_display_name_length', lengthInRange(table.displayName, 1, 40)),
     check('users_body_weight_range', inRange(table.bodyWeightKg, 20, 500)),

@@ -4,31 +4,47 @@ import type { SetEntry } from '@rackmates/core/workouts/workout';
 import { desc, getTableColumns, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../db/bulk';
 import type { Database } from '../db/database';
+import { prepared, type Slot } from '../db/prepared';
 import { setEntries, workouts } from './tables';
 
-const { workoutId, countedAt: _countedAt, ...setColumns } = getTableColumns(setEntries);
+const { countedAt: _countedAt, ...setColumns } = getTableColumns(setEntries);
 
-/** Whole workouts with their sets, newest first. */
-export async function readWorkouts(
-  db: Database,
-  where: SQL | undefined,
-  limit?: number,
-): Promise<SyncedWorkout[]> {
-  const query = db.select().from(workouts).where(where).orderBy(desc(workouts.startedAt), desc(workouts.id));
-  const rows = await (limit === undefined ? query : query.limit(limit));
-  if (rows.length === 0) return [];
-
-  const setsOf = new Map(rows.map(({ id }): [string, SetEntry[]] => [id, []]));
-  const sets = await db
-    .select({ workoutId, set: setColumns })
+const selectSets = prepared('select_sets', (db, slot: Slot<{ ids: string[] }>) =>
+  db
+    .select(setColumns)
     .from(setEntries)
-    .where(isAnyOf(workoutId, [...setsOf.keys()]));
-  for (const row of sets) setsOf.get(row.workoutId)?.push(row.set);
+    .where(isAnyOf(setEntries.workoutId, slot('ids'))),
+);
 
+async function withSets(db: Database, rows: (typeof workouts.$inferSelect)[]): Promise<SyncedWorkout[]> {
+  if (rows.length === 0) return [];
+  const setsOf = new Map(rows.map(({ id }): [string, SetEntry[]] => [id, []]));
+  for (const { workoutId, ...set } of await selectSets(db, { ids: [...setsOf.keys()] })) {
+    setsOf.get(workoutId)?.push(set);
+  }
   return rows.map((row) => ({
     id: row.id,
     ...headerOf(row),
     provisional: row.provisional,
     sets: setsOf.get(row.id)?.sort(bySetOrder) ?? [],
   }));
+}
+
+/** Whole workouts with their sets, newest first. */
+export async function readWorkouts(db: Database, where: SQL | undefined, limit?: number) {
+  const query = db.select().from(workouts).where(where).orderBy(desc(workouts.startedAt), desc(workouts.id));
+  return withSets(db, await (limit === undefined ? query : query.limit(limit)));
+}
+
+// By id alone: given the owner too, PostgreSQL may plan a walk through all of that lifter's workouts.
+const selectById = prepared('select_workouts', (db, slot: Slot<{ ids: string[] }>) =>
+  db
+    .select()
+    .from(workouts)
+    .where(isAnyOf(workouts.id, slot('ids'))),
+);
+
+export async function readOwnWorkouts(db: Database, userId: string, ids: string[]) {
+  const own = (await selectById(db, { ids })).filter((row) => row.userId === userId);
+  return withSets(db, own);
 }

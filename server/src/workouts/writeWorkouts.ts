@@ -1,12 +1,12 @@
 import { headerOf, workoutEdit } from '@rackmates/core/sync/change';
 import type { SyncedWorkout } from '@rackmates/core/sync/mergeWorkout';
 import { digestWorkout } from '@rackmates/core/workouts/digest';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
-import { incomingRow, isAnyOf, manyRows } from '../db/bulk';
+import { and, eq } from 'drizzle-orm';
+import { byColumn, isAnyOf } from '../db/bulk';
 import type { Database } from '../db/database';
 import { Refused } from '../http/Refused';
 import { setEntries, workouts } from './tables';
+import { upsertSets, upsertWorkouts } from './upserts';
 
 export interface WorkoutWrite {
   before: SyncedWorkout | null;
@@ -15,23 +15,6 @@ export interface WorkoutWrite {
 }
 
 const counted = (instant: number | null, now: number) => (instant === null ? null : Math.min(instant, now));
-
-/** A future time counts as its first arrival, so the counted time moves only when the time itself is edited. */
-const keptWhileSame = (incoming: Record<string, SQL>, time: PgColumn, countedTime: PgColumn) =>
-  sql`case when ${time} = ${incoming[time.name]} then ${countedTime} else ${incoming[countedTime.name]} end`;
-
-const incomingWorkout = incomingRow(workouts);
-const WORKOUT_UPDATE = {
-  ...incomingWorkout,
-  countedStartedAt: keptWhileSame(incomingWorkout, workouts.startedAt, workouts.countedStartedAt),
-  countedEndedAt: keptWhileSame(incomingWorkout, workouts.endedAt, workouts.countedEndedAt),
-};
-
-const incomingSet = incomingRow(setEntries);
-const SET_UPDATE = {
-  ...incomingSet,
-  countedAt: keptWhileSame(incomingSet, setEntries.completedAt, setEntries.countedAt),
-};
 
 function workoutRow(userId: string, { after, stamp }: WorkoutWrite, now: number) {
   const { volumeKg, sets, prs, xp } = digestWorkout(after);
@@ -64,11 +47,7 @@ async function writeChangedSets(tx: Database, writes: WorkoutWrite[], now: numbe
       countedAt: counted(set.completedAt, now),
     })),
   );
-  if (rows.length === 0) return;
-  await tx
-    .insert(setEntries)
-    .select(manyRows(setEntries, rows))
-    .onConflictDoUpdate({ target: [setEntries.workoutId, setEntries.id], set: SET_UPDATE });
+  if (rows.length > 0) await upsertSets(tx, byColumn(setEntries, rows));
 }
 
 /** Stores any number of one lifter's workouts in a few statements, with volume and XP worked out here. */
@@ -80,10 +59,7 @@ export async function writeWorkouts(
 ): Promise<void> {
   if (writes.length === 0) return;
   const rows = writes.map((write) => workoutRow(userId, write, now));
-  const written = await tx
-    .insert(workouts)
-    .select(manyRows(workouts, rows))
-    .onConflictDoUpdate({ target: workouts.id, set: WORKOUT_UPDATE, setWhere: eq(workouts.userId, userId) });
+  const written = await upsertWorkouts(tx, byColumn(workouts, rows));
   if (written.rowCount !== rows.length) {
     throw new Refused(403, { code: 'not_yours', message: 'This workout belongs to another account.' });
   }

@@ -397,6 +397,7 @@ CREATE INDEX "rivalries_active" ON "rivalries" USING btree ("end_at") WHERE "riv
 CREATE INDEX "rivalry_members_by_user" ON "rivalry_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rivalry_messages_by_author" ON "rivalry_messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sync_receipts_by_age" ON "sync_receipts" USING btree ("applied_at");--> statement-breakpoint
+CREATE INDEX "users_by_handle_prefix" ON "users" USING btree ("handle" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "deleted_workouts_by_stamp" ON "deleted_workouts" USING btree ("user_id","stamp");--> statement-breakpoint
 CREATE INDEX "workouts_by_stamp" ON "workouts" USING btree ("user_id","stamp");--> statement-breakpoint
 CREATE INDEX "workouts_history" ON "workouts" USING btree ("user_id","started_at","id") WHERE "workouts"."state" = 'finished';--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { deletionForm } from './deletionForm';
 import type { Page } from './page';
 
 export const deletion: Page = {
@@ -9,10 +10,7 @@ export const deletion: Page = {
       'The App Store or Google Play goes on billing you until you cancel in your store account. We cannot do that for you.',
     ],
     'In the app': [
-      'Open Profile, then Settings, then Delete account. It takes effect at once and signs you out everywhere.',
-    ],
-    'Without the app': [
-      'Write to the address below from the email address that you sign in with. We check that the request is yours, and delete the account within 30 days.',
+      'Open Profile, then Settings, then Delete account. It takes effect at once and signs you out everywhere. Without the app, use the form below.',
     ],
     'What is deleted': [
       [
@@ -27,4 +25,5 @@ export const deletion: Page = {
       'A rivalry that has ended keeps its result for its other members, with your score under “Former member”. Any other phone that you used is signed out and keeps its own copy until you remove the app from it.',
     ],
   },
+  form: deletionForm,
 };

@@ -1,7 +1,7 @@
 import type { Context } from '../context';
 import type { Feature } from '../feature';
 import { deletion } from './deletion';
-import { renderPage } from './page';
+import { contentPolicy, renderPage } from './page';
 import { privacy } from './privacy';
 import { terms } from './terms';
 
@@ -11,6 +11,10 @@ export const pagesFeature = ({ settings }: Context): Feature => ({
   routes(serve) {
     for (const page of SITE) {
       const html = renderPage(page, SITE, settings);
+      const headers = {
+        'content-type': 'text/html; charset=utf-8',
+        'content-security-policy': contentPolicy(page),
+      };
       const route = {
         method: 'GET',
         url: page.path,
@@ -18,7 +22,7 @@ export const pagesFeature = ({ settings }: Context): Feature => ({
         access: 'public',
       } as const;
       serve(route, async ({ reply }) => {
-        await reply.type('text/html; charset=utf-8').send(html);
+        await reply.headers(headers).send(html);
       });
     }
   },

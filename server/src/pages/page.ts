@@ -1,6 +1,13 @@
+import { createHash } from 'node:crypto';
 import type { Settings } from '../settings';
 
 export type Operator = Pick<Settings, 'OPERATOR_NAME' | 'OPERATOR_EMAIL'>;
+
+export interface PageForm {
+  heading: string;
+  markup: string;
+  script: string;
+}
 
 export interface Page {
   path: `/${string}`;
@@ -8,10 +15,11 @@ export interface Page {
   lead: string;
   /** Under each heading, a string is a paragraph and a list of strings is a list. */
   sections: Record<string, (string | string[])[]>;
+  form?: PageForm;
 }
 
 const STYLE = `
-  :root { color-scheme: dark; font: 17px/1.55 system-ui, sans-serif; color: #cbd5e1; background: #0f172a }
+  :root { color-scheme: dark; font: 16px/1.55 system-ui, sans-serif; color: #cbd5e1; background: #0f172a }
   body { max-width: 40rem; margin: auto; padding: 1rem 1rem 3rem; overflow-wrap: anywhere }
   nav { display: flex; flex-wrap: wrap; align-items: center; gap: 0 1.25rem; font-size: .9rem }
   nav strong { flex: 1 0 100%; padding-top: .5rem; font-size: 1.2rem; color: #f8fafc }
@@ -24,6 +32,11 @@ const STYLE = `
   section p, ul { margin: .5rem 0 0 }
   ul { padding-left: 1.2rem }
   li + li { margin-top: .35rem }
+  label { display: block; margin-top: .75rem }
+  input, button { box-sizing: border-box; width: 100%; min-height: 48px; margin-top: .4rem; padding: 0 .75rem }
+  input, button { border: 0; border-radius: 12px; font: inherit; color: #f8fafc; background: #334155 }
+  button { font-weight: 700; background: #2563eb; cursor: pointer }
+  button.danger { background: #b91c1c }
 `;
 
 const escaped = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
@@ -43,6 +56,12 @@ export function renderPage(page: Page, site: Page[], { OPERATOR_NAME, OPERATOR_E
   const sections = Object.entries(page.sections).map(
     ([heading, blocks]) => `<section>${element('h2', heading)}${blocks.map(block).join('')}</section>`,
   );
+  const { form } = page;
+  if (form) {
+    sections.push(
+      `<section>${element('h2', form.heading)}${form.markup}</section><script type="module">${form.script}</script>`,
+    );
+  }
   const address = escaped(OPERATOR_EMAIL);
   return `<!doctype html>
 <html lang="en">
@@ -59,4 +78,10 @@ ${sections.join('\n')}
 Write to <a href="mailto:${address}">${address}</a>.</p></section>
 </main>
 </html>`;
+}
+
+/** Lets a page run its own script and nothing else. */
+export function contentPolicy({ form }: Page): string {
+  const script = form ? `'sha256-${createHash('sha256').update(form.script).digest('base64')}'` : "'none'";
+  return `default-src 'self'; style-src 'unsafe-inline'; script-src ${script}; frame-ancestors 'none'`;
 }

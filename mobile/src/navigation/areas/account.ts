@@ -13,7 +13,7 @@ export type AccountParams = {
   Subscription: undefined;
   Splits: undefined;
   Split: { splitId: string };
-  SplitBuilder: { splitId?: string } | undefined;
+  SplitBuilder: { splitId?: string; starter?: string } | undefined;
   Settings: undefined;
   DeleteAccount: undefined;
 };

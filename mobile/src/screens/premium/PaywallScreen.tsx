@@ -28,7 +28,7 @@ import { useCheckout } from './useCheckout';
 
 const HEADLINES: Record<Gate, string> = {
   rivalry: 'Start a rivalry\nwith your crew',
-  splits: 'Plan your week,\nweeks ahead',
+  splits: 'Put your split\nin your calendar',
   history: 'See your\nwhole history',
   customExercises: 'Create every\nexercise you need',
 };
@@ -68,6 +68,11 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
   const footer = (
     <>
       {outcome && <Notice {...outcome} />}
+      {chosen ? (
+        <PlanCards products={products} chosen={chosen.plan} onChoose={setPlan} />
+      ) : (
+        <NoPlans query={query} />
+      )}
       <Button
         label={chosen ? `Subscribe for ${chosen.price} ${PLAN_WORDS[chosen.plan].period}` : 'Subscribe'}
         disabled={!chosen || busy === 'restoring'}
@@ -75,7 +80,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
         onPress={() => chosen && buy(chosen.id)}
       />
       <Text variant="secondary" color="muted" centered>
-        Renews until you cancel in your store account. Logging stays free.{' '}
+        Renews until you cancel in your store account.{'\n'}Logging stays free.{' '}
         <PageLink path="/terms" title="Terms" /> · <PageLink path="/privacy" title="Privacy" />
       </Text>
     </>
@@ -97,13 +102,6 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
           </Text>
         </Column>
         <PremiumPerks first={gate} />
-        <Column style={styles.plans}>
-          {chosen ? (
-            <PlanCards products={products} chosen={chosen.plan} onChoose={setPlan} />
-          ) : (
-            <NoPlans query={query} />
-          )}
-        </Column>
       </Scroll>
     </Screen>
   );
@@ -111,6 +109,5 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
 
 const styles = themedStyles(() => ({
   restore: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  page: { gap: space.lg, paddingTop: space.md, paddingBottom: 0 },
-  plans: { marginTop: 'auto' },
+  page: { justifyContent: 'center', gap: space.xl },
 }));

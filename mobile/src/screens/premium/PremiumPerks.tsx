@@ -32,7 +32,7 @@ const PERKS: Record<Gate, ComponentProps<typeof Perk>> = {
 
 export function PremiumPerks({ first = GATES[0] }: { first?: Gate }) {
   return (
-    <Column gap="md">
+    <Column gap="lg">
       {[...new Set([first, ...GATES])].map((gate) => (
         <Perk key={gate} {...PERKS[gate]} />
       ))}

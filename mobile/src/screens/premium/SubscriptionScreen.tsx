@@ -93,7 +93,7 @@ export function SubscriptionScreen() {
           <PremiumPerks />
         </Card>
         <Text variant="secondary" color="muted" centered>
-          When Premium ends, nothing that you logged or built is deleted.
+          Nothing is deleted when Premium ends.
         </Text>
       </Scroll>
     </Screen>

@@ -1,7 +1,7 @@
 import { ListRow, Notice, SwitchRow } from '../../components/ui';
+import { useNotificationPermission } from '../../hooks/query/notificationPermission';
 import { useServices } from '../../hooks/useServices';
 import { SettingsGroup } from './SettingsGroup';
-import { useNotificationPermission } from './useNotificationPermission';
 import { usePreference } from './usePreference';
 
 const ALERTS = [
@@ -22,22 +22,22 @@ function AlertSwitch({ name, onTurnOn, ...row }: (typeof ALERTS)[number] & { onT
 
 export function AlertSettings() {
   const { notifications } = useServices();
-  const { permission, request } = useNotificationPermission();
+  const { permission, ask } = useNotificationPermission();
   const notice = (permission === 'denied' || permission === 'unasked') && (
     <Notice
       kind={permission === 'denied' ? 'warning' : 'info'}
       icon="notifications-off"
-      message="Until your phone allows notifications, these show only in the app."
+      message="Your phone isn’t showing notifications from Rackmates."
       action={{
         label: 'Allow',
-        onPress: permission === 'denied' ? () => notifications.openSettings() : request,
+        onPress: permission === 'denied' ? () => notifications.openSettings() : ask,
       }}
     />
   );
   return (
     <SettingsGroup title="Notifications" notice={notice}>
       {ALERTS.map((alert) => (
-        <AlertSwitch key={alert.name} {...alert} onTurnOn={request} />
+        <AlertSwitch key={alert.name} {...alert} onTurnOn={ask} />
       ))}
       {notifications.openExactAlarmSettings && (
         <ListRow

@@ -49,7 +49,7 @@ export function DeleteAccountScreen() {
         <ListGroup>
           <ListRow
             icon="barbell"
-            title={formatCount(workouts, 'workout')}
+            title={workouts > 0 ? formatCount(workouts, 'workout') : 'Your training'}
             subtitle="With every set, record and split"
           />
           <ListRow icon="images" title="Photos and comments" subtitle="Everything that you posted" />

@@ -24,7 +24,7 @@ export function CalendarNotice({ split, sessionsAhead }: { split: Split; session
     return <Notice kind="error" message="Couldn’t read your calendar." action={action} />;
   }
   if (!status) return <Notice icon="calendar" message="Checking your calendar…" />;
-  if (split.calendarDeviceId !== null && split.calendarDeviceId !== status.deviceId) {
+  if (split.calendarDeviceId !== status.deviceId) {
     return (
       <Notice
         icon="phone-portrait"
@@ -36,7 +36,7 @@ export function CalendarNotice({ split, sessionsAhead }: { split: Split; session
     return (
       <Notice
         kind="warning"
-        message="Saved without calendar events, because calendar access is off. Sessions still show on Log."
+        message="Saved without events: calendar access is off."
         action={{ label: 'Allow', onPress: () => calendar.openSettings() }}
       />
     );

@@ -27,14 +27,16 @@ const ACTIONS = {
 
 function SplitDetail({ split }: { split: Split }) {
   const { isPremium } = usePremium();
-  const isActive = usePreferences().activeSplitId === split.id;
+  const { activeSplitId, calendarSync } = usePreferences();
+  const isActive = activeSplitId === split.id;
   const openMenu = useSplitMenu(split, isActive);
   const { schedule, isBusy } = useScheduling(split);
   const [timeOfDay = split.timeOfDay, setTimeOfDay] = useState<number>();
   const now = useNow(MINUTE);
   const today = dayOf(now);
 
-  const stage = isActive ? scheduleStatus(split, today).stage : 'unscheduled';
+  const awaitsCalendar = calendarSync && split.calendarDeviceId === null;
+  const stage = isActive && !awaitsCalendar ? scheduleStatus(split, today).stage : 'unscheduled';
   const isRunning = stage === 'running' || stage === 'lastWeek';
   const isSettled = stage === 'running' && timeOfDay === split.timeOfDay;
   const sessionsAhead = scheduledSessions(split).filter((session) => session.startsAt > now).length;

@@ -11,6 +11,10 @@ interface WeekDotsProps {
   plain?: boolean;
 }
 
+const LETTERS_UNDER_A_DOT = 6;
+
+const shortName = (name: string) => (name.length > LETTERS_UNDER_A_DOT ? name.split(/[\s,/]/)[0] : name);
+
 export function WeekDots({ days, plain }: WeekDotsProps) {
   const summary = days.map((day) => `${weekdayName(day.weekday)}: ${day.name}`).join(', ');
   return (
@@ -32,11 +36,11 @@ export function WeekDots({ days, plain }: WeekDotsProps) {
               variant="caption"
               color="onPremium"
               centered
-              numberOfLines={2}
+              numberOfLines={1}
               maxFontSizeMultiplier={1}
               style={styles.name}
             >
-              {day?.name}
+              {day && shortName(day.name)}
             </Text>
           </Column>
         );
@@ -58,5 +62,5 @@ const styles = themedStyles((palette) => ({
   },
   white: { backgroundColor: palette.text },
   violet: { backgroundColor: palette.premium },
-  name: { alignSelf: 'stretch' },
+  name: { alignSelf: 'stretch', paddingHorizontal: 1 },
 }));

@@ -1,6 +1,6 @@
 import { inWeekOrder, newSplit } from '@rackmates/core/splits/building';
 import type { SplitForm } from '@rackmates/core/splits/splitSchema';
-import type { Starter } from '@rackmates/core/splits/starters';
+import { STARTERS, type Starter } from '@rackmates/core/splits/starters';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, Header, Row, Screen, Scroll, useToast } from '../../../components/ui';
@@ -15,6 +15,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { space, themedStyles } from '../../../theme';
 import { ExercisesStep } from './ExercisesStep';
 import { StartStep } from './StartStep';
+import { StepBack } from './StepBack';
 import { StepTrail } from './StepTrail';
 import { useSplitForm } from './useSplitForm';
 import { WeekStep } from './WeekStep';
@@ -30,11 +31,12 @@ export function SplitBuilderScreen({ route }: ScreenProps<'SplitBuilder'>) {
   const hasActiveSplit = useActiveSplit() !== undefined;
   const existing = useSplits().find((split) => split.id === route.params?.splitId);
   const [splitId] = useState(() => existing?.id ?? newId());
-  const draft = useSplitForm(existing);
+  const firstStarter = STARTERS.find(({ name }) => name === route.params?.starter);
+  const draft = useSplitForm(existing, firstStarter);
   const allowLeaving = useLeaveGuard(draft.isDirty);
 
   const steps: Step[] = existing ? ['Week', 'Exercises'] : ['Start', 'Week', 'Exercises'];
-  const [step, setStep] = useState<Step>(existing ? 'Week' : 'Start');
+  const [step, setStep] = useState<Step>(existing || firstStarter ? 'Week' : 'Start');
   const previous = steps[steps.indexOf(step) - 1];
 
   function startFrom(starter: Starter) {
@@ -60,9 +62,7 @@ export function SplitBuilderScreen({ route }: ScreenProps<'SplitBuilder'>) {
   );
   const footer = step !== 'Start' && (
     <Row gap="sm">
-      {previous && (
-        <Button look="secondary" label="Back" style={styles.back} onPress={() => setStep(previous)} />
-      )}
+      {previous && <StepBack onBack={() => setStep(previous)} />}
       {step === 'Week' ? (
         <Button label="Next" style={styles.forward} onPress={next} />
       ) : (
@@ -92,6 +92,5 @@ export function SplitBuilderScreen({ route }: ScreenProps<'SplitBuilder'>) {
 
 const styles = themedStyles(() => ({
   page: { paddingTop: space.lg },
-  back: { flex: 1 },
   forward: { flex: 2 },
 }));

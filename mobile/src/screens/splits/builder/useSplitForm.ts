@@ -2,18 +2,23 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { moveToWeekday, resizeWeek } from '@rackmates/core/splits/building';
 import type { Split, SplitDay } from '@rackmates/core/splits/split';
 import { splitFormSchema } from '@rackmates/core/splits/splitSchema';
-import type { Starter } from '@rackmates/core/splits/starters';
+import { FROM_SCRATCH, type Starter } from '@rackmates/core/splits/starters';
 import { useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useServices } from '../../../hooks/useServices';
 
-export function useSplitForm(existing: Split | undefined) {
+export function useSplitForm(existing: Split | undefined, firstStarter: Starter | undefined) {
   const { newId } = useServices();
-  const [starter, setStarter] = useState<Starter>();
+  const [starter, setStarter] = useState(firstStarter);
+  const filledFrom = ({ name, daysPerWeek, rotation }: Starter) => ({
+    name,
+    days: resizeWeek([], daysPerWeek, { rotation, newId }),
+  });
+  const [first] = useState(() => existing ?? filledFrom(starter ?? FROM_SCRATCH));
   const { control, handleSubmit, reset, setValue, trigger } = useForm({
     resolver: zodResolver(splitFormSchema),
     mode: 'onChange',
-    defaultValues: { name: existing?.name ?? '', days: existing?.days ?? [] },
+    defaultValues: { name: first.name, days: first.days },
   });
   const { errors, isDirty, isSubmitted } = useFormState({ control });
   const days = useWatch({ control, name: 'days' });
@@ -30,10 +35,7 @@ export function useSplitForm(existing: Split | undefined) {
       // Stepping back and choosing the same starter again keeps the edits.
       if (chosen === starter) return;
       setStarter(chosen);
-      reset({
-        name: chosen.name,
-        days: resizeWeek([], chosen.daysPerWeek, { rotation: chosen.rotation, newId }),
-      });
+      reset(filledFrom(chosen));
     },
     setDaysPerWeek: (count: number) =>
       setDays(resizeWeek(days, count, { rotation: starter?.rotation ?? [], newId })),

@@ -66,7 +66,7 @@ async function trainAlone(leaver) {
   await pushChanges(leaver, [
     { kind: 'exercise', id: exercise.id, ...editBetween(undefined, exercise) },
     { kind: 'exerciseSettings', id: 'squat', ...editBetween(undefined, { note: MARK, restSeconds: 180 }) },
-    { kind: 'deletion', id: mistake.id },
+    { kind: 'deletion', id: mistake.id, entries: [] },
   ]);
   await uploadSplit(leaver, aSplit({ name: MARK }));
   await train(server, leaver, { name: MARK, sets: [{ isPr: true, note: MARK }] });

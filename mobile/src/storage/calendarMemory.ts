@@ -26,6 +26,8 @@ export function calendarMemory(keyValue: KeyValueStore, userId: string) {
       return deviceId;
     },
     isWritten: async (split: Split | null) => ((await keyValue.getItem(writtenKey)) ?? '') === outline(split),
+    /** Matches no schedule, so a pass that stops halfway is followed up whatever happens to the split next. */
+    noteBegun: () => keyValue.setItem(writtenKey, 'begun'),
     noteWritten: (split: Split | null) => keyValue.setItem(writtenKey, outline(split)),
   };
 }

@@ -18,6 +18,7 @@ export function useCalendar() {
     async function write(split: Split | null) {
       const deviceId = await memory.readDeviceId();
       if (deviceId === null || !(await calendar.hasAccess())) return;
+      await memory.noteBegun();
       await applyCalendarPlan(calendar, { userId, deviceId, split, exerciseName }, now());
       await memory.noteWritten(split);
     }

@@ -1,4 +1,3 @@
-import { useToast } from '../../components/ui';
 import { useDeleteMe } from '../../hooks/query/me';
 import { useSession } from '../../hooks/session/useSession';
 import { useCalendar } from '../../hooks/splits/useCalendar';
@@ -7,13 +6,11 @@ export function useDeleteAccount() {
   const { mutateAsync, isPending, error } = useDeleteMe();
   const { signOut } = useSession();
   const calendar = useCalendar();
-  const toast = useToast();
 
   async function clearDevice() {
     // A calendar that fails must not keep the rest of the account on this phone.
     await calendar.write(null).catch(() => undefined);
     await signOut({ erase: true });
-    toast({ message: 'Your account was deleted' });
   }
 
   // Not `mutate`'s callbacks: the server ends the session first, which can unmount this screen and drop them.

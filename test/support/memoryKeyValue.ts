@@ -2,6 +2,10 @@ import type { KeyValueStore } from '@rackmates/mobile/src/services/keyValue/keyV
 
 const ANDROID_VALUE_BYTES = 2 * 1024 * 1024;
 
+export function breakDown(): never {
+  throw new Error('Disk I/O error');
+}
+
 /** A phone's storage, with Android's cap on a value. Its hooks run before each access, and may throw. */
 export function createMemoryKeyValue(values = new Map<string, string>()) {
   const hooks = { beforeRead: (_key: string) => {}, beforeWrite: (_key: string, _value?: string) => {} };

@@ -8,6 +8,7 @@ import { readRivalry, setsOf, train, volumeOf } from '../support/competing';
 import { liftersNamed } from '../support/lifters';
 import { flip } from '../support/devControls';
 import { button, expect, field, openTab, press, shown, test } from './fixtures';
+import { logSet, startWorkout } from './steps/logging';
 
 const RIVALRIES = '/compete?segment=rivalries';
 
@@ -72,6 +73,22 @@ test('acceptance 9: third last week and first now shows an up arrow', async ({ s
   await expect(shown(page, '9 XP behind Ines')).toBeVisible();
   await press(page, 'Earlier week');
   await expect(button(page, /^3rd, Ines, 51 XP/)).toBeVisible();
+});
+
+test('Summary says whom a workout passed, and a double-tapped Finish posts one card', async ({
+  server,
+  openApp,
+}) => {
+  const [noor, theo] = await liftersNamed(server, 'Noor', 'Theo');
+  const { id } = await startRivalry(server, noor, [theo]);
+  await train(server, theo, volumeOf(300));
+  const page = await openApp(noor);
+  await startWorkout(page, 'Bench Press');
+  await logSet(page, { weight: 80, reps: 5 });
+  await button(page, 'Finish').dblclick();
+  await expect(shown(page, 'You passed Theo on the weekly board')).toBeVisible();
+  await expect(shown(page, '100 kg ahead of Theo')).toBeVisible();
+  expect(await readRivalry(theo, id)).toMatchObject({ unread: 1 });
 });
 
 test('a free lifter joins from the badge, and chats offline on a small phone', async ({

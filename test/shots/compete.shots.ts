@@ -4,6 +4,7 @@ import { openSampleCrew } from '@rackmates/dev/sampleCrew/seed';
 import { makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
 import { signUp } from '@rackmates/dev/server/signUp';
 import { button, field, press, shown, test } from '../journeys/fixtures';
+import { finishWorkout, logSet, startWorkout } from '../journeys/steps/logging';
 import { setsOf, train } from '../support/competing';
 import { liftersNamed } from '../support/lifters';
 import { flip } from '../support/devControls';
@@ -47,6 +48,7 @@ test('a new lifter', async ({ server, openApp }) => {
   await shoot(page, 'compete-board-alone');
   await makeFriends(noor, theo);
   for (const lifter of [noor, theo]) await train(server, lifter);
+  await page.reload();
   await shown(page, 'Level with Theo').waitFor();
   await shoot(page, 'compete-board-tie');
   await openSegment(page, 'Rivalries');
@@ -87,6 +89,18 @@ test('ten rivals, long names and large numbers', async ({ server, openApp }) => 
   await shoot(page, 'compete-ended-tie');
   await press(page, 'See all 10');
   await shoot(page, 'compete-standings');
+});
+
+test('what a workout changed', async ({ server, openApp }) => {
+  const [noor, theo] = await liftersNamed(server, 'Noor', 'Theo');
+  await startRivalry(server, noor, [theo]);
+  await train(server, theo);
+  const page = await openApp(noor);
+  await startWorkout(page, 'Bench Press');
+  await logSet(page, { weight: 80, reps: 5 });
+  await finishWorkout(page);
+  await shown(page, 'Volume rivalry').scrollIntoViewIfNeeded();
+  await shoot(page, 'compete-summary');
 });
 
 test('a slow and a failing server', async ({ server, openApp, newLifter }) => {

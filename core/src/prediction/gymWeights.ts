@@ -6,6 +6,7 @@ export const PLATE_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
 
 const FADE_PER_SESSION = 0.92;
 const UNTRIED_PLATE_STEP = 0.4;
+const BOLDEST_INCREASE = 1.15;
 
 /** The weights that this lifter's gym is known to have, each with its freshness from 0 to 1. */
 export function knownWeights({ sessions, today }: ShownHistory): Map<number, number> {
@@ -30,3 +31,7 @@ export function usualSteps({ sessions, today, unit }: ShownHistory): Vote[] {
   sessions.map(heaviest).forEach((top, age, tops) => add(tops[age + 1], top, age + 1));
   return steps;
 }
+
+/** The most that is worth a key. Only in an exercise's first session can the ramp still go anywhere. */
+export const withinReach = ({ sessions, unit }: ShownHistory, heaviestKnown: number): number =>
+  sessions.length === 0 ? Infinity : heaviestKnown * BOLDEST_INCREASE + 2 * PLATE_STEP[unit];

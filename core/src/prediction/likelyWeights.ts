@@ -1,6 +1,6 @@
 import { toKg, type Unit } from '../weights/units';
 import { MAX_WEIGHT_KG } from '../workouts/workout';
-import { knownWeights, usualSteps } from './gymWeights';
+import { knownWeights, usualSteps, withinReach } from './gymWeights';
 import { precedents } from './precedents';
 import type { ShownHistory, ShownSet } from './situation';
 import { tally, toHundredths } from './tally';
@@ -59,9 +59,10 @@ export function likelyWeights(history: ShownHistory): number[] {
     WORTH.nextOnTheRack * Number(neighbours.includes(weight)) +
     WORTH.heavier * Number(weight > held);
 
+  const reach = withinReach(history, Math.max(...rack));
   const changes = [...past.map(({ from, to }) => to - from), ...steps.flatMap(([size]) => [size, -size])];
   return [...new Set([...rack, ...changes.map((change) => toHundredths(held + change))])]
-    .filter((weight) => known.has(weight) || isLoggable(weight, unit))
+    .filter((weight) => known.has(weight) || (weight <= reach && isLoggable(weight, unit)))
     .map((weight) => ({ weight, score: score(weight) }))
     .sort((a, b) => b.score - a.score)
     .map(({ weight }) => weight);

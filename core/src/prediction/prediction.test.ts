@@ -64,6 +64,12 @@ test('a lifter who ramps up from a new start is offered the usual next weight, a
   expect(keys(ramping)).toContain(195);
 });
 
+test('the jump from a warm-up is not offered again from the working weight', () => {
+  const offered = keys(given(Array(6).fill('42.5x10 82.5x8 82.5x8 82.5x7'), '42.5x10 82.5x8 82.5x8'));
+  expect(offered).toContain(85);
+  expect(offered.at(-1)).toBeLessThan(100);
+});
+
 test('weight keys follow the stack of the machine in use', () => {
   expect(keys(given(['52x10 52x10', '45x10 52x8', '45x12 59x5']))).toEqual(
     expect.arrayContaining([45, 52, 59]),

@@ -8,7 +8,7 @@ import type { Unit } from '@rackmates/core/weights/units';
 import { formatDay } from '../../format/dates';
 import { formatCount, formatOrdinal } from '../../format/numbers';
 import { formatWeight } from '../../format/weights';
-import { formatChase, formatPeople, formatTimeLeft } from './raceWords';
+import { formatChase, formatPeople, formatTimeLeft, shortName } from './raceWords';
 
 /** A rivalry as it reads to one lifter. */
 export function rivalryWords(rivalry: Rivalry, viewerId: string, unit: Unit) {
@@ -57,7 +57,7 @@ export function rivalryWords(rivalry: Rivalry, viewerId: string, unit: Unit) {
     },
 
     cardLine(card: RivalryCard, author: Lifter): string {
-      const who = name(author);
+      const who = shortName(name(author));
       const whoIs = author.id === viewerId ? 'You are' : `${who} is`;
       const gap = score(Math.abs(card.marginAfter));
       return {

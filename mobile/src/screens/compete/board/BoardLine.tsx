@@ -1,9 +1,13 @@
 import type { BoardRow } from '@rackmates/core/board/contract';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Avatar, Column, Icon, Pill, Row, Tap, Text } from '../../../components/ui';
 import { formatCount, formatNumber, formatOrdinal } from '../../../format/numbers';
 import { capitalise } from '../../../format/words';
+import { useDisplay } from '../../../hooks/useDisplay';
 import { space, themedStyles } from '../../../theme';
+
+const NARROW = 380;
 
 function Movement({ moved }: Pick<BoardRow, 'moved'>) {
   if (moved === null) return <Pill text="New" />;
@@ -33,6 +37,7 @@ interface BoardLineProps {
 
 export function BoardLine({ row: { lifter, rank, xp, workouts, moved }, isOwn, detail }: BoardLineProps) {
   const navigation = useNavigation();
+  const { width } = useDisplay();
   const name = isOwn ? 'You' : lifter.displayName;
   const subtitle = detail ?? `${capitalise(lifter.tier)} · ${formatCount(workouts, 'workout')}`;
   return (
@@ -58,15 +63,17 @@ export function BoardLine({ row: { lifter, rank, xp, workouts, moved }, isOwn, d
           {subtitle}
         </Text>
       </Column>
-      <Column>
-        <Movement moved={moved} />
-      </Column>
-      <Text variant="heading" tabular style={styles.xp}>
-        {formatNumber(xp)}{' '}
-        <Text variant="caption" color="soft">
-          XP
+      <View style={width < NARROW ? styles.stacked : styles.sideBySide}>
+        <View>
+          <Movement moved={moved} />
+        </View>
+        <Text variant="heading" tabular style={styles.xp}>
+          {formatNumber(xp)}{' '}
+          <Text variant="caption" color="soft">
+            XP
+          </Text>
         </Text>
-      </Text>
+      </View>
     </Tap>
   );
 }
@@ -82,6 +89,8 @@ const styles = themedStyles((palette) => ({
     paddingRight: space.md,
   },
   own: { backgroundColor: palette.actionTint },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end' },
   rank: { minWidth: 22 },
   xp: { minWidth: 60, textAlign: 'right' },
 }));

@@ -42,11 +42,7 @@ export function BoardList({ board }: { board: Board }) {
     </Column>
   );
   const invitation = (
-    <EmptyState
-      icon="people"
-      title="Nobody to beat yet"
-      message="Add friends and race them for XP every week."
-    >
+    <EmptyState icon="people" title="Nobody to beat yet" message="Race your friends for XP, every week.">
       <Button small icon="person-add" label="Add friends" onPress={() => navigation.navigate('AddFriends')} />
     </EmptyState>
   );

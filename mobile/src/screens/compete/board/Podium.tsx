@@ -1,7 +1,9 @@
 import type { BoardRow } from '@rackmates/core/board/contract';
 import { LinearGradient } from 'expo-linear-gradient';
 import { Animated, StyleSheet, View } from 'react-native';
+import { shortName } from '../../../components/compete/raceWords';
 import { Appear, Avatar, Column, Row, Text } from '../../../components/ui';
+import { useDisplay } from '../../../hooks/useDisplay';
 import { palette, radius, space, themedStyles } from '../../../theme';
 import { useGlide } from '../useGlide';
 
@@ -9,18 +11,20 @@ const GOLD = { metal: 'record', height: 88, face: 72 } as const;
 const SILVER = { metal: 'silver', height: 64, face: 60 } as const;
 const BRONZE = { metal: 'bronze', height: 48, face: 60 } as const;
 
+const SHORT_SCREEN = 700;
 const LEFT_TO_RIGHT = [1, 0, 2];
 
 function Step({ rank, row, isOwn }: { rank: number; row: BoardRow | undefined; isOwn: boolean }) {
   const { metal, height, face } = [GOLD, SILVER][rank - 1] ?? BRONZE;
-  const glidingHeight = useGlide(height);
+  const scale = useDisplay().height < SHORT_SCREEN ? 0.72 : 1;
+  const glidingHeight = useGlide(height * scale);
   return (
     <Column grow gap="sm">
       {row ? (
         <Appear key={row.lifter.id} from="small" style={styles.person}>
-          <Avatar person={row.lifter} size={face} ring={metal} />
+          <Avatar person={row.lifter} size={face * scale} ring={metal} />
           <Text variant="strong" numberOfLines={1} style={styles.name}>
-            {isOwn ? 'You' : row.lifter.displayName}
+            {isOwn ? 'You' : shortName(row.lifter.displayName)}
           </Text>
         </Appear>
       ) : (

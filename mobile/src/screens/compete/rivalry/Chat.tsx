@@ -64,5 +64,5 @@ export function Chat({ rivalry }: { rivalry: Rivalry }) {
 const styles = themedStyles(() => ({
   blank: { paddingTop: space.md },
   // The list is upside down, so its end is the top of the screen.
-  lines: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: space.xs },
+  lines: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: space.xs, paddingBottom: space.xs },
 }));

@@ -1,8 +1,10 @@
 import { existsSync } from 'node:fs';
+import { say, startRivalry } from '@rackmates/dev/sampleCrew/rivalries/acts';
 import { comment, makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
 import { fetchCrew, searchLifters } from '@rackmates/mobile/src/api/crew';
 import { fetchFeed, fetchPost } from '@rackmates/mobile/src/api/posts';
 import { sendReport } from '@rackmates/mobile/src/api/reports';
+import { fetchMessages } from '@rackmates/mobile/src/api/rivalries';
 import { photoPath } from '@rackmates/server/media/store';
 import { readCommand } from '@rackmates/server/moderation/command';
 import { reports } from '@rackmates/server/moderation/tables';
@@ -63,6 +65,19 @@ test('the operator lists reports, and removes a post with its photo for everyone
   await operate('remove', await firstOpenReport());
   expect([await postsSeenBy(ada), existsSync(photo)]).toEqual([0, false]);
   expect(await operate('list')).toBe('No report is open.');
+});
+
+test('a member reports a chat line, and the operator removes it for everyone', async () => {
+  const { id } = await startRivalry(server, ada, [bo]);
+  await say(ada, id, 'Rude');
+  const linesSeenBy = async ({ api }) => (await fetchMessages(api, id)).messages;
+  const [line] = await linesSeenBy(bo);
+  expect(await refusalOf(report(cy, 'message', line.id))).toMatchObject({ status: 404 });
+
+  await report(bo, 'message', line.id);
+  expect([await linesSeenBy(ada), await linesSeenBy(bo)]).toEqual([[line], []]);
+  await operate('remove', await firstOpenReport());
+  expect(await linesSeenBy(ada)).toEqual([]);
 });
 
 test('a suspended account is signed out and vanishes, until it is reinstated', async () => {

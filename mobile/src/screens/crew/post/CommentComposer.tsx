@@ -17,15 +17,12 @@ export function CommentComposer({ postId, onSent }: { postId: string; onSent: ()
   });
   const { field, fieldState } = useController({ control: form.control, name: 'body' });
 
-  const send = form.handleSubmit(({ body }) => {
-    if (sending.isPending) return;
+  const send = form.handleSubmit(async ({ body }) => {
     // A second try keeps its id, so a comment whose reply was lost is not posted twice.
     const id = sending.isError && sending.variables.body === body ? sending.variables.id : newId();
+    const giveBack = () => form.setValue('body', `${body} ${form.getValues('body')}`.trim());
     form.reset();
-    sending.mutate(
-      { id, body },
-      { onSuccess: onSent, onError: () => form.setValue('body', `${body} ${form.getValues('body')}`.trim()) },
-    );
+    await sending.mutateAsync({ id, body }).then(onSent, giveBack);
   });
 
   return (

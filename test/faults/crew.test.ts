@@ -22,7 +22,7 @@ test('A invites B, B invites C, C invites A: each sees both others in feed, pres
   for (const { api, me } of crew) {
     const { posts } = await fetchFeed(api);
     const { training } = await fetchCrew(api);
-    const { rows } = await api.call(boardRoutes.board, { query: {} });
+    const { rows } = await api.call(boardRoutes.read, { query: {} });
     expect(posts.map(({ author }) => author.id).sort()).toEqual(everyone);
     expect([me.id, ...training.map(({ userId }) => userId)].sort()).toEqual(everyone);
     expect(rows.map(({ lifter }) => lifter.id).sort()).toEqual(everyone);

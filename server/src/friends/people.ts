@@ -1,7 +1,7 @@
 import type { Person } from '@rackmates/core/crew/contract';
 import { relationOf } from '@rackmates/core/crew/friendship';
 import type { Lifter } from '@rackmates/core/users/contract';
-import { and, eq, isNull, ne, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../db/bulk';
 import type { Database } from '../db/database';
 import { lifterColumns, toLifter } from '../users/lifter';
@@ -15,17 +15,24 @@ const { requesterId, addresseeId, status } = friendships;
 const personColumns = { ...lifterColumns, friendship: { requesterId, status } };
 const byName = sql`lower(${users.displayName}), ${users.handle}`;
 
-export const isBetween = (oneId: string, other: string | Column) =>
+export const isBetween = (oneId: string, other: string) =>
   or(
     and(eq(requesterId, oneId), eq(addresseeId, other)),
     and(eq(addresseeId, oneId), eq(requesterId, other)),
+  );
+
+/** Joins the viewer's friendships to the other person in each. An equality, so that PostgreSQL can hash it. */
+const linksTo = (viewerId: string) =>
+  and(
+    or(eq(requesterId, viewerId), eq(addresseeId, viewerId)),
+    eq(users.id, sql`case when ${requesterId} = ${viewerId} then ${addresseeId} else ${requesterId} end`),
   );
 
 const selectPeople = (db: Database, viewerId: string, which: SQL | undefined) =>
   db
     .select(personColumns)
     .from(users)
-    .leftJoin(friendships, isBetween(viewerId, users.id))
+    .leftJoin(friendships, linksTo(viewerId))
     .where(and(which, visibleTo(viewerId)));
 
 const toPeople = (viewerId: string, rows: Awaited<ReturnType<typeof selectPeople>>): Person[] =>
@@ -62,12 +69,11 @@ export async function matchPeople(db: Database, viewerId: string, hashes: string
 
 /** The viewer's friends, and those with a request to or from them. */
 export async function circleOf(db: Database, viewerId: string) {
-  const other = sql`case when ${requesterId} = ${viewerId} then ${addresseeId} else ${requesterId} end`;
   const rows = await db
     .select(personColumns)
     .from(friendships)
-    .innerJoin(users, eq(users.id, other))
-    .where(and(or(eq(requesterId, viewerId), eq(addresseeId, viewerId)), isNull(users.suspendedAt)))
+    .innerJoin(users, linksTo(viewerId))
+    .where(isNull(users.suspendedAt))
     .orderBy(byName);
   const whoAre = (relation: Person['relation']) =>
     rows.filter((row) => relationOf(viewerId, row.friendship) === relation).map(toLifter);

@@ -4,7 +4,7 @@ import { HOUR } from '@rackmates/core/time/spans';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
-import { requirePost } from '../posts/queries';
+import { requirePost } from '../posts/access';
 import { posts } from '../posts/tables';
 import { readPhoto, storePhoto, sweepPhotos } from './store';
 import { readUpload, reencode, UPLOAD_LIMITS } from './upload';

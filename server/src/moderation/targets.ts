@@ -2,7 +2,7 @@ import type { ReportKind } from '@rackmates/core/moderation/report';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { notBlocked } from '../friends/visibility';
-import { commentSeenBy, requirePost } from '../posts/queries';
+import { commentSeenBy, requirePost } from '../posts/access';
 import { comments, posts } from '../posts/tables';
 import { requireMember } from '../rivalries/chat';
 import { rivalryMessages } from '../rivalries/tables';

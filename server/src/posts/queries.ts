@@ -1,48 +1,15 @@
 import type { Post } from '@rackmates/core/posts/contract';
-import { and, count, desc, eq, exists, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, exists, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { inCrewOf, visibleTo } from '../friends/visibility';
-import { notFound } from '../http/Refused';
 import { photos } from '../media/tables';
-import { notReported } from '../moderation/hidden';
 import { lifterColumns, toLifter } from '../users/lifter';
 import { users } from '../users/tables';
 import { workouts } from '../workouts/tables';
+import { authorSeenBy, commentSeenBy, likeSeenBy, postGone, unreportedPost } from './access';
 import { comments, likes, posts } from './tables';
 
 const POSTS_PER_PAGE = 12;
 const MOST_COMMENTS_READ = 500;
-
-export const postGone = () => notFound('That post is gone.');
-
-// Each of these three is a condition on its table joined to `users`.
-const postSeenBy = (db: Database, viewerId: string) =>
-  and(
-    eq(users.id, posts.userId),
-    isNull(users.suspendedAt),
-    inCrewOf(db, viewerId, posts.userId),
-    notReported(viewerId, 'post', posts.id, posts.userId),
-  );
-
-const likeSeenBy = (viewerId: string) => and(eq(users.id, likes.userId), visibleTo(viewerId));
-
-export const commentSeenBy = (viewerId: string) =>
-  and(
-    eq(users.id, comments.userId),
-    visibleTo(viewerId),
-    notReported(viewerId, 'comment', comments.id, comments.userId),
-  );
-
-/** Refuses alike a post that does not exist and one that the viewer may not see. */
-export async function requirePost(db: Database, viewerId: string, which: SQL) {
-  const [post] = await db
-    .select({ id: posts.id, authorId: posts.userId, imageKey: posts.imageKey, caption: posts.caption })
-    .from(posts)
-    .innerJoin(users, postSeenBy(db, viewerId))
-    .where(which);
-  if (!post) throw postGone();
-  return post;
-}
 
 function selectPosts(db: Database, viewerId: string) {
   const countOf = (table: typeof likes | typeof comments, isSeen: SQL | undefined) =>
@@ -67,7 +34,7 @@ function selectPosts(db: Database, viewerId: string) {
       liked: exists(ownLike).mapWith(Boolean),
     })
     .from(posts)
-    .innerJoin(users, postSeenBy(db, viewerId))
+    .innerJoin(users, eq(users.id, posts.userId))
     .innerJoin(photos, eq(photos.key, posts.imageKey))
     .innerJoin(workouts, eq(workouts.id, posts.workoutId));
 }
@@ -79,18 +46,37 @@ function toPost(row: Awaited<ReturnType<typeof selectPosts>>[number]): Post {
   return { ...post, aspect, author: toLifter(row.author), workout, likeCount, commentCount, liked };
 }
 
+/** Takes no more than a page from each author, so its cost does not grow with the crew's history. */
+function newestPositions(db: Database, viewerId: string, before: number | undefined) {
+  const newest = db
+    .select({ position: posts.position })
+    .from(posts)
+    .where(and(unreportedPost(viewerId), before ? lt(posts.position, before) : undefined))
+    .orderBy(desc(posts.position))
+    .limit(POSTS_PER_PAGE + 1)
+    .as('newest');
+  return db
+    .select({ position: newest.position })
+    .from(users)
+    .crossJoinLateral(newest)
+    .where(authorSeenBy(db, viewerId))
+    .orderBy(desc(newest.position))
+    .limit(POSTS_PER_PAGE + 1);
+}
+
 export async function feedPage(db: Database, viewerId: string, before: number | undefined) {
   const rows = await selectPosts(db, viewerId)
-    .where(before ? lt(posts.position, before) : undefined)
-    .orderBy(desc(posts.position))
-    .limit(POSTS_PER_PAGE + 1);
+    .where(inArray(posts.position, newestPositions(db, viewerId, before)))
+    .orderBy(desc(posts.position));
   const page = rows.slice(0, POSTS_PER_PAGE);
   const last = rows.length > POSTS_PER_PAGE ? page.at(-1) : undefined;
   return { posts: page.map(toPost), next: last?.position ?? null };
 }
 
 export async function postDetail(db: Database, viewerId: string, postId: string) {
-  const [row] = await selectPosts(db, viewerId).where(eq(posts.id, postId));
+  const [row] = await selectPosts(db, viewerId).where(
+    and(eq(posts.id, postId), authorSeenBy(db, viewerId), unreportedPost(viewerId)),
+  );
   if (!row) throw postGone();
   const [likers, newestComments] = await Promise.all([
     db

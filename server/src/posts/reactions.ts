@@ -4,7 +4,7 @@ import { violates } from '../db/errors';
 import { inCrewOf } from '../friends/visibility';
 import { notFound } from '../http/Refused';
 import type { User } from '../users/tables';
-import { postGone, requirePost } from './queries';
+import { postGone, requirePost } from './access';
 import { comments, likes, posts } from './tables';
 
 type SeenPost = Awaited<ReturnType<typeof requirePost>>;

@@ -9,7 +9,7 @@ import { sweepPhotos } from '../media/store';
 import { photos } from '../media/tables';
 import { lockUser } from '../users/profiles';
 import { workouts } from '../workouts/tables';
-import { postGone } from './queries';
+import { postGone } from './access';
 import { posts } from './tables';
 
 type NewPost = RouteRequest<typeof postRoutes.create>['body'];

@@ -23,4 +23,5 @@ export const browserPhotos: Photos = {
   },
   formPart,
   release: (postId) => del(postId, store()),
+  clearCache: () => Promise.resolve(),
 };

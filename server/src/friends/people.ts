@@ -4,6 +4,7 @@ import type { Lifter } from '@rackmates/core/users/contract';
 import { and, eq, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf } from '../db/bulk';
 import type { Database } from '../db/database';
+import { prepared, type Slot } from '../db/prepared';
 import { lifterColumns, toLifter } from '../users/lifter';
 import { users } from '../users/tables';
 import { blocks, friendships } from './tables';
@@ -22,7 +23,7 @@ export const isBetween = (oneId: string, other: string) =>
   );
 
 /** Joins the viewer's friendships to the other person in each. An equality, so that PostgreSQL can hash it. */
-const linksTo = (viewerId: string) =>
+const linksTo = (viewerId: string | SQL) =>
   and(
     or(eq(requesterId, viewerId), eq(addresseeId, viewerId)),
     eq(users.id, sql`case when ${requesterId} = ${viewerId} then ${addresseeId} else ${requesterId} end`),
@@ -67,14 +68,18 @@ export async function matchPeople(db: Database, viewerId: string, hashes: string
   return toPeople(viewerId, await selectPeople(db, viewerId, findable).orderBy(byName));
 }
 
-/** The viewer's friends, and those with a request to or from them. */
-export async function circleOf(db: Database, viewerId: string) {
-  const rows = await db
+const selectCircle = prepared('circle', (db, slot: Slot<{ viewerId: string }>) =>
+  db
     .select(personColumns)
     .from(friendships)
-    .innerJoin(users, linksTo(viewerId))
+    .innerJoin(users, linksTo(slot('viewerId')))
     .where(isNull(users.suspendedAt))
-    .orderBy(byName);
+    .orderBy(byName),
+);
+
+/** The viewer's friends, and those with a request to or from them. */
+export async function circleOf(db: Database, viewerId: string) {
+  const rows = await selectCircle(db, { viewerId });
   const whoAre = (relation: Person['relation']) =>
     rows.filter((row) => relationOf(viewerId, row.friendship) === relation).map(toLifter);
   return { friends: whoAre('friend'), incoming: whoAre('incoming'), outgoing: whoAre('outgoing') };

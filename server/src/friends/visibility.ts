@@ -1,11 +1,12 @@
 import { and, eq, isNull, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Database } from '../db/database';
+import { prepared, type Slot } from '../db/prepared';
 import { users } from '../users/tables';
 import { blocks, friendships } from './tables';
 
 /** A subquery of a lifter's friends, each with the time they became one. */
-export function friendsOf(db: Database, userId: string) {
+export function friendsOf(db: Database, userId: string | SQL) {
   const { requesterId, addresseeId, status, acceptedAt } = friendships;
   const side = (mine: Column, theirs: Column) =>
     db
@@ -18,19 +19,21 @@ export function friendsOf(db: Database, userId: string) {
   return side(requesterId, addresseeId).unionAll(side(addresseeId, requesterId)).as('friends');
 }
 
-export async function friendIds(db: Database, userId: string): Promise<string[]> {
-  const friends = friendsOf(db, userId);
-  const rows = await db.select({ id: friends.id }).from(friends);
-  return rows.map(({ id }) => id);
-}
+const selectFriendIds = prepared('friend_ids', (db, slot: Slot<{ userId: string }>) => {
+  const friends = friendsOf(db, slot('userId'));
+  return db.select({ id: friends.id }).from(friends);
+});
+
+export const friendIds = async (db: Database, userId: string): Promise<string[]> =>
+  (await selectFriendIds(db, { userId })).map(({ id }) => id);
 
 /** Holds when the person in this column is the viewer or a friend of theirs. */
-export function inCrewOf(db: Database, viewerId: string, person: Column): SQL {
+export function inCrewOf(db: Database, viewerId: string | SQL, person: Column): SQL {
   const friends = friendsOf(db, viewerId);
   return sql`${person} in (${db.select({ id: friends.id }).from(friends)} union all select ${viewerId}::uuid)`;
 }
 
-function blockedEitherWay(userId: string) {
+function blockedEitherWay(userId: string | SQL) {
   const { blockerId, blockedId } = blocks;
   const side = (mine: Column, theirs: Column) =>
     new QueryBuilder({ casing: 'snake_case' })
@@ -41,13 +44,16 @@ function blockedEitherWay(userId: string) {
 }
 
 /** Holds unless the viewer has blocked the person in this column, or was blocked by them. */
-export const notBlocked = (viewerId: string, person: Column): SQL =>
+export const notBlocked = (viewerId: string | SQL, person: Column): SQL =>
   notInArray(person, blockedEitherWay(viewerId));
 
-export async function blockedIds(db: Database, userId: string): Promise<string[]> {
-  const rows = await db.select().from(blockedEitherWay(userId).as('blocked'));
-  return rows.map(({ id }) => id);
-}
+const selectBlockedIds = prepared('blocked_ids', (db, slot: Slot<{ userId: string }>) =>
+  db.select().from(blockedEitherWay(slot('userId')).as('blocked')),
+);
+
+export const blockedIds = async (db: Database, userId: string): Promise<string[]> =>
+  (await selectBlockedIds(db, { userId })).map(({ id }) => id);
 
 /** Holds for the rows of `users` that the viewer may know of. */
-export const visibleTo = (viewerId: string) => and(isNull(users.suspendedAt), notBlocked(viewerId, users.id));
+export const visibleTo = (viewerId: string | SQL) =>
+  and(isNull(users.suspendedAt), notBlocked(viewerId, users.id));

@@ -4,12 +4,16 @@ import { join } from 'node:path';
 import { DAY } from '@rackmates/core/time/spans';
 import { and, eq, isNull, lte, notExists, or } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { Database } from '../db/database';
 import { posts } from '../posts/tables';
 import type { Settings } from '../settings';
 import { photos } from './tables';
 
 /** As much of the server as the operator's command has too. */
-export type PhotoStore = Pick<Context, 'db' | 'clock'> & { settings: Pick<Settings, 'MEDIA_DIR'> };
+export interface PhotoStore extends Pick<Context, 'clock'> {
+  db: Database;
+  settings: Pick<Settings, 'MEDIA_DIR'>;
+}
 
 export const photoPath = ({ settings }: PhotoStore, key: string) => join(settings.MEDIA_DIR, `${key}.jpg`);
 

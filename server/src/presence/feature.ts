@@ -3,13 +3,13 @@ import { SECOND } from '@rackmates/core/time/spans';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
-import { announce, announceLapses, heartbeatRecorder } from './service';
+import { announce, announceLapses } from './announce';
+import { recordHeartbeat } from './heartbeat';
 import { presence } from './tables';
 
 export const presenceFeature = (context: Context): Feature => ({
   routes(serve) {
-    const recordHeartbeat = heartbeatRecorder(context);
-    serve(crewRoutes.heartbeat, ({ user, body }) => recordHeartbeat(user.id, body));
+    serve(crewRoutes.heartbeat, ({ user, body }) => recordHeartbeat(context, user.id, body));
   },
 
   jobs: [{ name: 'announce lapsed presence', everyMs: 10 * SECOND, run: () => announceLapses(context) }],

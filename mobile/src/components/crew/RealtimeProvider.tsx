@@ -1,4 +1,5 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { fetchMe } from '../../api/me';
 import { RealtimeContext } from '../../hooks/crew/useRealtime';
 import { useApi } from '../../hooks/useApi';
 import { useServices } from '../../hooks/useServices';
@@ -8,11 +9,12 @@ const AFTER_FIRST_PAINT_MS = 600;
 
 export function RealtimeProvider({ children }: { children: ReactNode }) {
   const { realtime, online, foreground } = useServices();
-  const { baseUrl, token } = useApi();
-  const connection = useMemo(
-    () => realtime({ url: baseUrl, token: token ?? '' }),
-    [realtime, baseUrl, token],
-  );
+  const api = useApi();
+  const connection = useMemo(() => {
+    // If the session has ended, this meets the 401 that signs the phone out.
+    const onDismissed = () => void fetchMe(api).catch(() => undefined);
+    return realtime({ url: api.baseUrl, token: api.token ?? '', onDismissed });
+  }, [realtime, api]);
 
   useEffect(() => {
     // Coming back to signal, or to the app, is worth a try at once, however long the backoff has grown.

@@ -1,4 +1,5 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import type { Photos } from './photos';
 import { pickPhoto } from './pickPhoto';
@@ -24,5 +25,10 @@ export const devicePhotos: Photos = {
   },
   async release(postId) {
     if (await keptUri(postId)) fileOf(postId).delete();
+  },
+  async clearCache() {
+    const originals = new Directory(Paths.cache, 'ImagePicker');
+    if (originals.exists) originals.delete();
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };

@@ -17,4 +17,6 @@ export interface Photos {
   /** The kept photo as this platform's FormData takes it, or null when it is gone. */
   formPart: (postId: string) => Promise<Blob | null>;
   release: (postId: string) => Promise<void>;
+  /** Forgets the feed's photos, and the picker's copies of the originals. */
+  clearCache: () => Promise<void>;
 }

@@ -17,4 +17,9 @@ export interface RealtimeConnection {
   sendCheer: (cheer: NewCheer) => Promise<Refusal | null>;
 }
 
-export type Realtime = (session: { url: string; token: string }) => RealtimeConnection;
+export type Realtime = (session: {
+  url: string;
+  token: string;
+  /** The server closed or refused the socket on purpose, as it does once the session has ended. */
+  onDismissed: () => void;
+}) => RealtimeConnection;

@@ -8,7 +8,7 @@ import type { Realtime } from './realtime';
 const LONGEST_BACKOFF = 30 * SECOND;
 const ANSWER_TIMEOUT = 8 * SECOND;
 
-export const socketRealtime: Realtime = ({ url, token }) => {
+export const socketRealtime: Realtime = ({ url, token, onDismissed }) => {
   const hub = createEventHub();
   const connected = createSignal(false);
   let socket: Socket<ServerEvents, ClientEvents> | undefined;
@@ -17,7 +17,9 @@ export const socketRealtime: Realtime = ({ url, token }) => {
   // Socket.IO backs off and retries by itself, except after the server refused or dismissed it.
   function dropped() {
     connected.set(false);
-    if (!socket?.active) retry = setTimeout(open, LONGEST_BACKOFF * (0.5 + Math.random() / 2));
+    if (socket?.active) return;
+    onDismissed();
+    retry = setTimeout(open, LONGEST_BACKOFF * (0.5 + Math.random() / 2));
   }
 
   function open() {

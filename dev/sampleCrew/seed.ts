@@ -3,8 +3,10 @@ import { users } from '@rackmates/server/users/tables';
 import type { DevServer } from '../server/devServer';
 import { signUp, type SignedUp } from '../server/signUp';
 import { SAMPLE_PEOPLE, type SampleName } from './people';
+import { seedPremium } from './premium';
+import { seedRivalries } from './rivalries/seedRivalries';
+import { seedFriendships, seedPosts } from './social/seed';
 import { sampleTraining } from './training';
-import { uploadTraining } from './upload';
 
 export type SampleCrew = Record<SampleName, SignedUp>;
 
@@ -30,12 +32,14 @@ export async function openSampleCrew(server: DevServer): Promise<SampleCrew> {
 
   const crew = await signInCrew(server);
   const until = server.clock.now();
-  await Promise.all(
-    NAMES.map((name, seed) => {
-      const person = SAMPLE_PEOPLE[name];
-      const workouts = Math.round(person.workoutsPerWeek * WEEKS_OF_TRAINING);
-      return uploadTraining(crew[name], sampleTraining({ ...person, workouts, until, seed }));
-    }),
-  );
+  const histories = NAMES.map((name, seed) => {
+    const person = SAMPLE_PEOPLE[name];
+    const workouts = Math.round(person.workoutsPerWeek * WEEKS_OF_TRAINING);
+    return { lifter: crew[name], training: sampleTraining({ ...person, workouts, until, seed }) };
+  });
+  await seedFriendships(server, crew);
+  await seedPremium(server, crew);
+  await seedRivalries(server, crew, histories);
+  await seedPosts(server, crew);
   return crew;
 }

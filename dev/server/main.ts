@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { openSampleCrew } from '../sampleCrew/seed';
+import { animateCrew } from '../sampleCrew/social/animateCrew';
 import { startAppServer } from './appServer';
 import { startDevServer } from './devServer';
 import { prepareDevDatabase } from './localDatabase';
@@ -16,10 +17,11 @@ async function run() {
     onMail: (mail) => ready && console.log(`Mail to ${mail.to}: ${mail.subject}`),
   });
   console.log('Preparing the sample crew and the app. The first start takes a minute or two.');
-  const [app] = await Promise.all([
+  const [app, crew] = await Promise.all([
     startAppServer({ host, port: Number(APP_PORT), apiUrl: server.url }),
     openSampleCrew(server),
   ]);
+  animateCrew(server, crew);
   ready = true;
   console.log(`\nRackmates is running at ${app.url}\n`);
 }

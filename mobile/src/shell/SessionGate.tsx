@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { SessionContext } from '../hooks/session/useSession';
 import { useServices } from '../hooks/useServices';
 import { LaunchFailure } from './LaunchFailure';
@@ -17,15 +17,19 @@ export function SessionGate({ canDraw }: { canDraw: boolean }) {
     keeper.resume();
     return keeper.suspend;
   }, [keeper]);
-  const wasRefused = state.status === 'refused';
-  const controls = useMemo(() => ({ ...keeper.controls, wasRefused }), [keeper, wasRefused]);
 
   if (!canDraw || state.status === 'opening') return null;
   if (state.status === 'failed')
-    return <LaunchFailure message={state.reason} onRetry={keeper.resume} onSignOut={controls.signOut} />;
+    return (
+      <LaunchFailure message={state.reason} onRetry={keeper.resume} onSignOut={keeper.controls.signOut} />
+    );
   return (
-    <SessionContext value={controls}>
-      {state.status === 'signedIn' ? <SignedIn session={state.session} /> : <SignedOut />}
+    <SessionContext value={keeper.controls}>
+      {state.status === 'signedIn' ? (
+        <SignedIn session={state.session} />
+      ) : (
+        <SignedOut ending={state.status} />
+      )}
     </SessionContext>
   );
 }

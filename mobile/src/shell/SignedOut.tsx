@@ -2,16 +2,19 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { createQueryClient } from '../api/queryClient';
 import { ApiProvider } from '../components/account/ApiProvider';
+import { SessionEndingContext, type SessionEnding } from '../hooks/session/useSession';
 import { AuthStack } from '../navigation/AuthStack';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 
-export function SignedOut() {
+export function SignedOut({ ending }: { ending: SessionEnding }) {
   const [client] = useState(createQueryClient);
   return (
     <QueryClientProvider client={client}>
       <ApiProvider>
         <NavigationRoot>
-          <AuthStack />
+          <SessionEndingContext value={ending}>
+            <AuthStack />
+          </SessionEndingContext>
         </NavigationRoot>
       </ApiProvider>
     </QueryClientProvider>

@@ -2,7 +2,7 @@ import { reasonFor } from '../api/ApiError';
 import { revokeSession } from '../api/auth';
 import { createApiClient } from '../api/client';
 import { createQueryClient } from '../api/queryClient';
-import type { Session, SessionControls } from '../hooks/session/useSession';
+import type { Session, SessionControls, SessionEnding } from '../hooks/session/useSession';
 import type { Services } from '../services/services';
 import { openQueryCache } from '../storage/queryCache';
 import { eraseSession, readSession, saveSession } from '../storage/savedSession';
@@ -30,7 +30,8 @@ async function openSession(services: Services, { token, me, isNew }: Session, on
 export type OpenSession = Awaited<ReturnType<typeof openSession>>;
 
 export type SessionState =
-  | { status: 'opening' | 'signedOut' | 'refused' }
+  | { status: 'opening' }
+  | { status: SessionEnding }
   | { status: 'failed'; reason: string }
   | { status: 'signedIn'; session: OpenSession };
 
@@ -51,7 +52,7 @@ export function createSessionKeeper(services: Services, onChange: (state: Sessio
     await closing?.close();
   }
 
-  async function end(status: 'signedOut' | 'refused') {
+  async function end(status: SessionEnding) {
     await eraseSession(services.secrets);
     onChange({ status });
     await closeCurrent();
@@ -67,12 +68,12 @@ export function createSessionKeeper(services: Services, onChange: (state: Sessio
     onChange({ status: 'signedIn', session: current });
   }
 
-  const controls: Omit<SessionControls, 'wasRefused'> = {
+  const controls: SessionControls = {
     begin: (session) => inTurn(() => saveSession(services.secrets, session).then(() => open(session))),
     signOut: ({ erase = false } = {}) =>
       inTurn(async () => {
         const ending = current;
-        await end('signedOut');
+        await end(erase ? 'erased' : 'signedOut');
         // Deleting an account kills its token, so a refusal may have closed the session already.
         if (erase && lastAccountId) return eraseAccount(services, lastAccountId);
         // Signing out works offline too: the token is gone from this phone either way.

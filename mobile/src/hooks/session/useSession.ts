@@ -6,12 +6,16 @@ export interface Session extends SavedSession {
   isNew?: boolean;
 }
 
+/** `refused` means that the server stopped accepting the token. */
+export type SessionEnding = 'signedOut' | 'refused' | 'erased';
+
 export interface SessionControls {
   begin: (session: Session) => Promise<void>;
   /** With `erase`, the account's data leaves this phone too. */
   signOut: (options?: { erase?: boolean }) => Promise<void>;
-  /** The server stopped accepting the last session. */
-  wasRefused: boolean;
 }
 
 export const [SessionContext, useSession] = requiredContext<SessionControls>('The session');
+
+export const [SessionEndingContext, useSessionEnding] =
+  requiredContext<SessionEnding>('The last session’s ending');

@@ -3,18 +3,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '../../../assets/mark.png';
 import { PageLink } from '../../components/account/PageLink';
 import { Button, Column, Glow, Notice, Perk, Screen, Scroll, Text } from '../../components/ui';
-import { useSession } from '../../hooks/session/useSession';
+import { useSessionEnding } from '../../hooks/session/useSession';
 import { useDisplay } from '../../hooks/useDisplay';
 import { space, themedStyles } from '../../theme';
 import type { AuthScreenProps } from './authParams';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
-  const { wasRefused } = useSession();
+  const ending = useSessionEnding();
   const { top } = useSafeAreaInsets();
   const gap = useDisplay().height < 700 ? space.sm : space.xl;
   const footer = (
     <>
-      {wasRefused && (
+      {ending === 'erased' && <Notice kind="success" message="Your account was deleted." />}
+      {ending === 'refused' && (
         <Notice message="You were signed out. Sign in again: your workouts are safe on this phone." />
       )}
       <Button label="Sign in" onPress={() => navigation.navigate('Email')} />

@@ -6,7 +6,10 @@ export function watchConnection(): Signal {
   const online = createSignal(true);
   const update = (state: NetworkState) => online.set(state.isConnected !== false);
   addNetworkStateListener(update);
-  void getNetworkStateAsync().then(update);
+  const check = () => void getNetworkStateAsync().then(update);
+  // Changes while the app sleeps are not always reported.
+  AppState.addEventListener('change', (state) => state === 'active' && check());
+  check();
   return online;
 }
 

@@ -80,7 +80,7 @@ test('acceptance 5: with the socket cut, Training now is polled; offline, a chee
   await expect(button(b, 'Cheer Ada')).toBeVisible();
 });
 
-test('heartbeats keep a lifter shown, and a cheer that comes while the app sleeps shows when it wakes', async ({
+test('heartbeats keep a lifter shown, and cheers missed while asleep or offline show afterwards', async ({
   openApp,
   server,
 }) => {
@@ -108,4 +108,10 @@ test('heartbeats keep a lifter shown, and a cheer that comes while the app sleep
   await expect(shown(a, 'Bo is cheering you on')).toBeVisible();
   await a.clock.fastForward(6 * SECOND);
   await expect(shown(a, 'is cheering you on')).toBeHidden();
+
+  await flip(a, { network: false });
+  server.clock.advance(CHEER_COOLDOWN);
+  await postCheer(bo.api, { toUserId: ada.me.id, workoutId, emoji: '🚀' });
+  await flip(a, { network: true });
+  await expect(shown(a, '🚀')).toBeVisible();
 });

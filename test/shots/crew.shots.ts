@@ -1,10 +1,12 @@
-import { HOUR } from '@rackmates/core/time/spans';
+import { HOUR, MINUTE } from '@rackmates/core/time/spans';
 import { comment, makeFriends, postSelfie } from '@rackmates/dev/sampleCrew/social/acts';
 import { drawSelfie } from '@rackmates/dev/sampleCrew/social/pictures/selfie';
-import { befriend } from '@rackmates/mobile/src/api/crew';
+import { befriend, fetchCrew, postCheer } from '@rackmates/mobile/src/api/crew';
 import { aWorkout } from '../../core/test/builders';
 import { button, press, shown, test } from '../journeys/fixtures';
+import { finishWorkout, logSet, startWorkout } from '../journeys/steps/logging';
 import { flip } from '../support/devControls';
+import { liftersNamed } from '../support/lifters';
 import { beat } from '../support/presence';
 import { pushChanges, wholeWorkout } from '../support/training';
 import { crewScene, LONG_NAMED } from './crewScene';
@@ -34,6 +36,23 @@ test('the feed and a post', async ({ openApp, server }) => {
   await flip(page, { network: false });
   await press(page, 'Cheer Ines');
   await shoot(page, 'crew-offline');
+});
+
+test('being cheered', async ({ openApp, server }) => {
+  const [noor, ...friends] = await liftersNamed(server, 'Noor', 'Ines', 'Theo');
+  await makeFriends(noor, ...friends);
+  const page = await openApp(noor, { now: Date.now() });
+  await startWorkout(page, 'Bench Press');
+  await logSet(page);
+  const [{ workoutId }] = (await fetchCrew(friends[0].api)).training;
+  await page.clock.fastForward(MINUTE);
+  await postCheer(friends[0].api, { toUserId: noor.me.id, workoutId, emoji: '💪' });
+  await postCheer(friends[1].api, { toUserId: noor.me.id, workoutId, emoji: '🔥' });
+  await shoot(page, 'crew-cheer-banner');
+
+  await finishWorkout(page);
+  await shown(page, '2 cheers').scrollIntoViewIfNeeded();
+  await shoot(page, 'crew-summary-cheers');
 });
 
 test('a new crew, and long names', async ({ openApp, newLifter }) => {

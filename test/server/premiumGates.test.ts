@@ -5,6 +5,8 @@ import { editBetween } from '@rackmates/core/sync/edit';
 import { DAY } from '@rackmates/core/time/spans';
 import { userRoutes } from '@rackmates/core/users/contract';
 import { uploadSplit } from '@rackmates/dev/sampleCrew/premium';
+import { challenge } from '@rackmates/dev/sampleCrew/rivalries/acts';
+import { makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
 import { pushChanges } from '@rackmates/dev/sampleCrew/upload';
 import { grantPremium, lapsePremium } from '@rackmates/dev/server/grantPremium';
 import { signUp } from '@rackmates/dev/server/signUp';
@@ -41,6 +43,14 @@ test('calling the server directly gets a free lifter past no gate', async () => 
   const lifter = await signUp(server);
   const claim = { displayName: 'Sly', isPremium: true, premiumUntil: server.clock.now() + DAY };
   expect(await lifter.api.call(userRoutes.update, { body: claim })).toMatchObject({ isPremium: false });
+
+  const friend = await signUp(server);
+  await makeFriends(lifter, friend);
+  const posingAsPremium = { ...lifter, me: { ...lifter.me, ...claim } };
+  expect(await refusalOf(challenge(server, posingAsPremium, [friend]))).toMatchObject({
+    status: 403,
+    code: 'premium_required',
+  });
 
   await expect(uploadSplit(lifter, aSplit())).rejects.toThrow('Saving a split needs Premium.');
   expect((await held(lifter)).splits).toEqual([]);

@@ -1,6 +1,7 @@
+import { STORES, type Store } from '@rackmates/core/premium/plans';
 import { nextCheckAt } from '@rackmates/core/premium/subscription';
 import { MINUTE } from '@rackmates/core/time/spans';
-import { lte, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { Refused } from '../http/Refused';
 import { isSubscription } from './subscriptions';
@@ -12,12 +13,12 @@ const MAX_ROUNDS = 50;
 const RETRY_AFTER = 5 * MINUTE;
 
 /** Moving `checkAt` on keeps other processes off these rows, and is also the retry if the store is down. */
-function claimDue({ db, clock }: Context) {
+function claimDue({ db, clock }: Context, soldBy: Store) {
   const { store, key, checkAt } = subscriptions;
   const due = db
     .select({ store, key })
     .from(subscriptions)
-    .where(lte(checkAt, clock.now()))
+    .where(and(eq(store, soldBy), lte(checkAt, clock.now())))
     .orderBy(checkAt)
     .limit(AT_ONCE)
     .for('update', { skipLocked: true });
@@ -35,8 +36,8 @@ async function recheck(context: Context, { store, key, userId, premiumUntil }: S
   await context.db.update(subscriptions).set({ checkAt }).where(isSubscription(store, key));
 }
 
-/** Follows renewals, failed payments and refunds, whether or not the lifter opens the app. */
-export async function recheckDueSubscriptions(context: Context): Promise<void> {
+/** Stops early when nothing more is due, or when the store is down. */
+async function recheckStore(context: Context, store: Store) {
   const wasAnswered = (row: SubscriptionRow) =>
     recheck(context, row).then(
       () => true,
@@ -46,7 +47,12 @@ export async function recheckDueSubscriptions(context: Context): Promise<void> {
       },
     );
   for (let round = 0; round < MAX_ROUNDS; round += 1) {
-    const answers = await Promise.all((await claimDue(context)).map(wasAnswered));
+    const answers = await Promise.all((await claimDue(context, store)).map(wasAnswered));
     if (!answers.includes(true)) return;
   }
+}
+
+/** Follows renewals, failed payments and refunds, whether or not the lifter opens the app. */
+export async function recheckDueSubscriptions(context: Context): Promise<void> {
+  for (const store of STORES) await recheckStore(context, store);
 }

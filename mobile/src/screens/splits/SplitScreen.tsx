@@ -3,8 +3,19 @@ import type { Split } from '@rackmates/core/splits/split';
 import { dayOf } from '@rackmates/core/time/day';
 import { MINUTE } from '@rackmates/core/time/spans';
 import { useState } from 'react';
-import { Button, EmptyState, Header, IconButton, Notice, Screen, Scroll } from '../../components/ui';
+import { OfflineBanner } from '../../components/sync/OfflineBanner';
+import {
+  Button,
+  EmptyState,
+  Header,
+  IconButton,
+  Notice,
+  Screen,
+  Scroll,
+  Skeleton,
+} from '../../components/ui';
 import { usePreferences, useSplits } from '../../hooks/data/account';
+import { useSyncStatus } from '../../hooks/data/sync';
 import { usePremium } from '../../hooks/premium/usePremium';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/screenTable';
@@ -82,17 +93,23 @@ function SplitDetail({ split }: { split: Split }) {
   );
 }
 
-export function SplitScreen({ route }: ScreenProps<'Split'>) {
-  const split = useSplits().find(({ id }) => id === route.params.splitId);
-  if (split) return <SplitDetail split={split} />;
+function MissingSplit() {
+  const isRestoring = useSyncStatus().restoring !== null;
   return (
     <Screen header={<Header title="Split" />}>
-      <EmptyState
-        icon="calendar"
-        color="muted"
-        title="This split was deleted"
-        message="The workouts that you logged with it are still on Log."
-      />
+      <Scroll>
+        <OfflineBanner />
+        {isRestoring ? (
+          <Skeleton />
+        ) : (
+          <EmptyState
+            icon="calendar"
+            color="muted"
+            title="This split was deleted"
+            message="The workouts that you logged with it are still on Log."
+          />
+        )}
+      </Scroll>
     </Screen>
   );
 }
@@ -100,3 +117,8 @@ export function SplitScreen({ route }: ScreenProps<'Split'>) {
 const styles = themedStyles(() => ({
   page: { paddingTop: space.md, paddingBottom: space.xs },
 }));
+
+export function SplitScreen({ route }: ScreenProps<'Split'>) {
+  const split = useSplits().find(({ id }) => id === route.params.splitId);
+  return split ? <SplitDetail split={split} /> : <MissingSplit />;
+}

@@ -35,6 +35,9 @@ test('building and scheduling a split', async ({ openApp, newLifter, server }) =
   await press(page, 'Schedule again');
   await shown(page, /in your calendar/).waitFor();
   await shoot(page, 'splits-scheduled');
+  await page.goto(`/splits/${randomUUID()}`);
+  await shown(page, 'This split was deleted').waitFor();
+  await shoot(page, 'splits-deleted');
 });
 
 test('several splits, long names, the last week and a lapse', async ({ openApp, newLifter, server }) => {
@@ -46,7 +49,15 @@ test('several splits, long names, the last week and a lapse', async ({ openApp, 
   }
   const longDay = { ...aSplit().days[0], name: 'Shoulders, triceps and a little bit more' };
   const days = daysOf([], 7).map(({ id, weekday }) => ({ ...longDay, id, weekday }));
-  await uploadSplit(lifter, aSplit({ name: LONG_NAME, days, startDate: shiftDay(dayOf(Date.now()), -52) }));
+  await uploadSplit(
+    lifter,
+    aSplit({
+      name: LONG_NAME,
+      days,
+      calendarDeviceId: randomUUID(),
+      startDate: shiftDay(dayOf(Date.now()), -52),
+    }),
+  );
 
   const page = await openApp(lifter);
   await button(page, 'Extend').waitFor();

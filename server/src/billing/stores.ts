@@ -40,7 +40,7 @@ const googleSettings = z.object({
 });
 
 /** Each store is optional, but one that is half set up stops the server with what is missing. */
-export function connectStores(environment: NodeJS.ProcessEnv): Stores {
+export function connectStores(environment: Record<string, string | undefined>): Stores {
   const readIfBegun = <Schema extends z.ZodObject>(schema: Schema) =>
     Object.keys(schema.shape).some((name) => environment[name])
       ? readSettings(schema, environment)

@@ -1,15 +1,17 @@
 import { useDeleteMe } from '../../hooks/query/me';
 import { useSession } from '../../hooks/session/useSession';
 import { useCalendar } from '../../hooks/splits/useCalendar';
+import { useServices } from '../../hooks/useServices';
 
 export function useDeleteAccount() {
   const { mutateAsync, isPending, error } = useDeleteMe();
   const { signOut } = useSession();
+  const { photos } = useServices();
   const calendar = useCalendar();
 
   async function clearDevice() {
-    // A calendar that fails must not keep the rest of the account on this phone.
-    await calendar.write(null).catch(() => undefined);
+    // A calendar or cache that fails must not keep the rest of the account on this phone.
+    await Promise.allSettled([calendar.write(null), photos.clearCache()]);
     await signOut({ erase: true });
   }
 

@@ -7,7 +7,7 @@ export interface StoreProduct {
   amount: number;
 }
 
-export type StoreSale = { outcome: 'purchased'; proof: string } | { outcome: 'pending' | 'cancelled' };
+type StoreSale = { outcome: 'purchased'; proof: string } | { outcome: 'pending' | 'cancelled' };
 
 /** The phone's own store, as `modules/store-billing` exposes it. A call that the store refuses rejects. */
 export interface AppStore {

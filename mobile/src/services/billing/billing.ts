@@ -6,7 +6,7 @@ export interface Product extends StoreProduct {
   plan: Plan;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { outcome: 'purchased'; entitlement: Entitlement } | { outcome: 'pending' | 'cancelled' | 'refused' };
 
 /** Every entitlement here is the server's: nothing that the phone's store says unlocks anything. */

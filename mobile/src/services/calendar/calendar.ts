@@ -1,6 +1,6 @@
 import type { CalendarEvent } from '@rackmates/core/splits/calendarEvents';
 
-export interface FoundEvent extends CalendarEvent {
+interface FoundEvent extends CalendarEvent {
   remove(): Promise<void>;
 }
 

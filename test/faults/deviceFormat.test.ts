@@ -1,6 +1,6 @@
 import { openInCurrentFormat, type Migration } from '@rackmates/mobile/src/storage/migrations';
 import { expect, test } from 'vitest';
-import { createMemoryKeyValue } from '../support/memoryKeyValue';
+import { breakDown, createMemoryKeyValue } from '../support/memoryKeyValue';
 
 const ACCOUNT = 'an-account';
 
@@ -46,6 +46,15 @@ test('what a killed commit left behind is swept up by the next', async () => {
     await (await openInCurrentFormat(moment, ACCOUNT)).commit({ live: 3 });
     expect(moment.values.size).toBe(keysInUse);
   }
+});
+
+test('a commit that fills the phone gives its room back', async () => {
+  const storage = await storageHolding({ live: 1 });
+  const before = new Map(storage.values);
+  storage.beforeWrite = (_key, value) => void (value && storage.values.size > before.size && breakDown());
+  const store = await openInCurrentFormat(storage, ACCOUNT);
+  await expect(store.commit({ live: 2, queue: 2 })).rejects.toThrow('Free up some space');
+  expect(storage.values).toEqual(before);
 });
 
 test('a document far over the cap on one value comes back whole, emoji too', async () => {

@@ -58,6 +58,7 @@ test('after a kill, with the server unreachable, the sets, a half-typed one and 
   for (const set of [1, 2, 3])
     await expect(button(page, `Check set ${set}`)).toHaveAttribute('aria-pressed', 'true');
   await expect(button(page, 'Set 4 weight')).toHaveText('7');
+  await press(page, 'Next');
   await expect(restTimer(page)).toContainText(/[01]:\d\d/);
 });
 

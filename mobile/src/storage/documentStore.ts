@@ -1,17 +1,10 @@
 import type { KeyValueStore } from '../services/keyValue/keyValue';
 import { accountKey, keysUnder, removeKeys } from './accountKeys';
+import { manifestKey, readManifest, type Manifest } from './manifest';
 import { splitIntoParts } from './parts';
 import { StorageError } from './StorageError';
 
 const READ_ATTEMPTS = 3;
-
-type Location = [generation: number, parts: number];
-
-interface Manifest {
-  format: number;
-  generation: number;
-  documents: Record<string, Location>;
-}
 
 /** One account's named JSON documents. */
 export interface DocumentStore {
@@ -32,8 +25,6 @@ async function reading<Value>(read: () => Promise<Value>, attemptsLeft = READ_AT
   }
 }
 
-export const manifestKey = (accountId: string): string => accountKey(accountId, 'manifest');
-
 /**
  * A commit writes its documents under fresh keys and then the manifest that points at them. Whenever the app
  * is killed, the manifest therefore names one whole commit.
@@ -43,39 +34,45 @@ export async function openDocumentStore(
   accountId: string,
   formatIfEmpty: number,
 ): Promise<DocumentStore> {
+  const empty: Manifest = { format: formatIfEmpty, generation: 0, documents: {} };
+  const storedManifest = async () => (await readManifest(keyValue, accountId)) ?? empty;
+  let manifest = await reading(storedManifest);
+  let lastGeneration = manifest.generation;
+  let isTidy = false;
+
   const prefix = accountKey(accountId, 'documents/');
   const keyOf = (name: string, generation: number, part: number) => `${prefix}${name}@${generation}.${part}`;
+  const keysIn = ({ documents }: Manifest, names = Object.keys(documents)) =>
+    names.flatMap((name) => {
+      const [generation, parts] = documents[name] ?? [0, 0];
+      return Array.from({ length: parts }, (_, part) => keyOf(name, generation, part));
+    });
 
-  let manifest = await reading(async (): Promise<Manifest> => {
-    const text = await keyValue.getItem(manifestKey(accountId));
-    return text === null
-      ? { format: formatIfEmpty, generation: 0, documents: {} }
-      : (JSON.parse(text) as Manifest);
-  });
-  let nextGeneration = manifest.generation + 1;
-  let mayHoldStrays = true;
-
-  function keysOf(name: string) {
-    const [generation, parts] = manifest.documents[name] ?? [0, 0];
-    return Array.from({ length: parts }, (_, part) => keyOf(name, generation, part));
+  async function write(documents: Record<string, unknown>, format: number) {
+    const next: Manifest = { format, generation: ++lastGeneration, documents: { ...manifest.documents } };
+    const writes = Object.entries(documents).flatMap(([name, value]) => {
+      const parts = splitIntoParts(JSON.stringify(value));
+      next.documents[name] = [next.generation, parts.length];
+      return parts.map((text, part) => keyValue.setItem(keyOf(name, next.generation, part), text));
+    });
+    await Promise.all(writes);
+    await keyValue.setItem(manifestKey(accountId), JSON.stringify(next));
+    manifest = next;
   }
 
+  /** What killed or failed commits left. A manifest write that reported failure may still have landed. */
   async function findStrays() {
-    const inUse = new Set(Object.keys(manifest.documents).flatMap(keysOf));
+    const inUse = new Set([...keysIn(manifest), ...keysIn(await storedManifest())]);
     return (await keysUnder(keyValue, prefix)).filter((key) => !inUse.has(key));
   }
 
-  async function writeParts(documents: Record<string, unknown>, generation: number) {
-    const locations: Manifest['documents'] = {};
-    const writes = Object.entries(documents).flatMap(([name, value]) => {
-      const parts = splitIntoParts(JSON.stringify(value));
-      locations[name] = [generation, parts.length];
-      return parts.map((text, part) => keyValue.setItem(keyOf(name, generation, part), text));
-    });
-    // A retry reuses these keys, so none of this attempt's writes may still be under way when it fails.
-    await Promise.allSettled(writes);
-    await Promise.all(writes);
-    return locations;
+  async function tidy(replacedKeys: string[]) {
+    try {
+      await removeKeys(keyValue, isTidy ? replacedKeys : await findStrays());
+      isTidy = true;
+    } catch {
+      isTidy = false;
+    }
   }
 
   return {
@@ -83,7 +80,7 @@ export async function openDocumentStore(
     names: () => Object.keys(manifest.documents),
     read: (name) =>
       reading(async () => {
-        const keys = keysOf(name);
+        const keys = keysIn(manifest, [name]);
         if (keys.length === 0) return undefined;
         const found = new Map(await keyValue.multiGet(keys));
         const parts = keys.map((key) => found.get(key));
@@ -91,19 +88,15 @@ export async function openDocumentStore(
         return JSON.parse(parts.join('')) as unknown;
       }),
     async commit(documents, format = manifest.format) {
-      const needsSweep = mayHoldStrays;
-      mayHoldStrays = true;
-      const replaced = Object.keys(documents).flatMap(keysOf);
-      const written = await writeParts(documents, nextGeneration);
-      // A manifest write that reports failure may still have landed, so its generation is spent either way.
-      const next = { format, generation: nextGeneration++, documents: { ...manifest.documents, ...written } };
-      await keyValue.setItem(manifestKey(accountId), JSON.stringify(next));
-      manifest = next;
+      const replacedKeys = keysIn(manifest, Object.keys(documents));
       try {
-        await removeKeys(keyValue, needsSweep ? await findStrays() : replaced);
-        mayHoldStrays = false;
-      } catch {
-        // The commit stands, and the next one sweeps up.
+        await write(documents, format);
+      } catch (cause) {
+        isTidy = false;
+        throw new StorageError('unwritable', cause);
+      } finally {
+        // Also after a failure, since on a full phone the leftovers may be all that is in the way.
+        await tidy(replacedKeys);
       }
     },
   };

@@ -18,9 +18,7 @@ export async function openInCurrentFormat(
   const store = await openDocumentStore(keyValue, accountId, current);
   if (store.format() > current) throw new StorageError('newerFormat');
   for (const migrate of migrations.slice(store.format() - 1)) {
-    await store.commit(await migrate(store), store.format() + 1).catch((cause: unknown) => {
-      throw new StorageError('unwritable', cause);
-    });
+    await store.commit(await migrate(store), store.format() + 1);
   }
   return store;
 }

@@ -2,7 +2,7 @@ import { releasePost } from '../api/postDelivery';
 import type { Services } from '../services/services';
 import { accountKey, keysUnder, removeKeys } from '../storage/accountKeys';
 import { openDisk, plainDocument } from '../storage/disk';
-import { manifestKey } from '../storage/documentStore';
+import { manifestKey } from '../storage/manifest';
 import type { QueueItem } from './queue/queueItem';
 
 async function releaseQueuedPhotos(services: Pick<Services, 'keyValue' | 'photos'>, accountId: string) {

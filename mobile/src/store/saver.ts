@@ -29,7 +29,8 @@ export function startSaver(store: AppStore, disk: Disk) {
   }
 
   function save() {
-    if (!isWaiting && !isStopped) {
+    if (isStopped) return Promise.resolve(false);
+    if (!isWaiting) {
       isWaiting = true;
       latest = latest.then(write);
     }

@@ -3,5 +3,5 @@ import { Notice } from '../ui';
 
 export function OfflineBanner() {
   if (!useIsOffline()) return null;
-  return <Notice icon="cloud-offline" message="Offline. Showing what this phone last saw." />;
+  return <Notice icon="cloud-offline" message="Offline. Showing what’s saved on this phone." />;
 }

@@ -7,7 +7,7 @@ export function RestoreBar({ done, total }: { done: number; total: number }) {
       <ProgressBar label="Restore" fraction={total > 0 ? done / total : 0} color="link" height={8} />
       <Text variant="secondary" color="muted" tabular>
         {total > 0
-          ? `${formatNumber(done)} of ${formatCount(total, 'workout')}`
+          ? `${formatNumber(done)} of ${formatCount(total, 'workout')} restored`
           : 'Getting your records first'}
       </Text>
     </Column>

@@ -31,7 +31,8 @@ export function describeSync(status: SyncStatus): SyncDescription {
     return { icon: 'cloud-offline', color: 'muted', title: 'Offline', detail };
   }
   if (status.isServerFailing) {
-    const detail = 'Rackmates isn’t answering. What you log is saved on this phone, and it keeps trying.';
+    const detail =
+      'The last try didn’t work. What you log is saved on this phone, and Rackmates keeps trying.';
     return { icon: 'time', color: 'record', title: 'Waiting to sync', detail };
   }
   if (status.restoring) {

@@ -12,7 +12,7 @@ export function FailedItemCard({ item }: { item: QueueItem }) {
 
   async function discard() {
     const message = holdsChange(item)
-      ? 'It will never reach your account, so it won’t be on your other phones or count with your crew.'
+      ? 'It stays on this phone only. It won’t be in your account or on your other phones.'
       : 'It won’t be sent.';
     if (
       await confirm({ title: 'Discard this change?', message, confirmLabel: 'Discard', destructive: true })

@@ -13,6 +13,8 @@ export interface QueueItem<Kind extends Write = Write> {
   sealed: boolean;
   /** Why the server refused it. Such an item waits on the failed list for the lifter. */
   refusal: Verdict['refusal'];
+  /** The lifter gave up on sending it. It is kept out of sight, so that no pull takes its sets off the device. */
+  discarded?: boolean;
 }
 
 export const holdsChange = (item: QueueItem): item is QueueItem<Change> =>

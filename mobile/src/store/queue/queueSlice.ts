@@ -54,8 +54,14 @@ export const queueSlice = createSlice({
       without(current(queue), item.id),
     itemRefused: (queue, { payload: verdict }: PayloadAction<Verdict>) =>
       withRefusal(current(queue), verdict),
+    itemDiscarded: (queue, { payload: id }: PayloadAction<string>) =>
+      current(queue).flatMap((item) => {
+        if (item.id !== id) return item;
+        return isWorkoutChange(item.write) ? { ...item, discarded: !isWaiting(item) } : [];
+      }),
     itemRemoved: (queue, { payload: id }: PayloadAction<string>) => without(current(queue), id),
   },
 });
 
-export const { itemQueued, itemsSealed, itemDelivered, itemRefused, itemRemoved } = queueSlice.actions;
+export const { itemQueued, itemsSealed, itemDelivered, itemRefused, itemDiscarded, itemRemoved } =
+  queueSlice.actions;

@@ -5,12 +5,12 @@ import { holdsChange, isWaiting } from './queueItem';
 
 const selectQueue = (state: RootState) => state.queue;
 
-/** Failed ones too, since their data stays on the device. */
+/** Failed and discarded ones too, since their data stays on the device. */
 export const selectUnsentChanges = (state: RootState) =>
   state.queue.filter(holdsChange).map(({ write }) => write);
 
 export const selectFailedItems = createSelector([selectQueue], (queue) =>
-  queue.filter((item) => !isWaiting(item)),
+  queue.filter((item) => !isWaiting(item) && !item.discarded),
 );
 
 /** The latest waiting item for each thing: a workout is one thing to a lifter, however many items carry it. */

@@ -3,7 +3,7 @@ import type { QueuedMessage } from '../../api/messageDelivery';
 import { releasePost, type QueuedPost } from '../../api/postDelivery';
 import type { AppThunk } from '../store';
 import { holdsChange, isWaiting, type Write } from './queueItem';
-import { itemQueued, itemRemoved } from './queueSlice';
+import { itemDiscarded, itemQueued, itemRemoved } from './queueSlice';
 
 const enqueue =
   (write: Write, id?: string): AppThunk =>
@@ -42,6 +42,6 @@ export const discardItem =
   (id: string): AppThunk =>
   (dispatch, getState) => {
     const write = getState().queue.find((held) => held.id === id)?.write;
-    dispatch(itemRemoved(id));
+    dispatch(itemDiscarded(id));
     if (write?.kind === 'post') dispatch(releasePhoto(write.post));
   };

@@ -21,7 +21,7 @@ export const deliverNextPost =
   async (dispatch, getState, { api, services }) => {
     const { queue } = getState();
     const isUnsent = (workoutId: string) =>
-      queue.some(({ write }) => isWorkoutChange(write) && write.id === workoutId);
+      queue.some(({ write, discarded }) => isWorkoutChange(write) && write.id === workoutId && !discarded);
     const item = queue
       .filter(isWaiting)
       .find(({ write }) => write.kind === 'post' && !isUnsent(write.post.workoutId));

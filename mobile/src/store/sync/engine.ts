@@ -3,7 +3,7 @@ import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import type { Services } from '../../services/services';
 import { fileEndedWorkouts } from '../history/saveWorkout';
 import { importsAdded } from '../queue/importsSlice';
-import { itemQueued, itemRemoved } from '../queue/queueSlice';
+import { itemDiscarded, itemQueued } from '../queue/queueSlice';
 import type { AppStore } from '../store';
 import { deliverNextMessage, deliverNextPost } from './deliver';
 import { exchangeWithServer } from './exchange';
@@ -39,7 +39,7 @@ export function startSync(store: AppStore, { online, foreground }: Services): ()
   const subscriptions = [
     dispatch(
       addListener({
-        matcher: isAnyOf(itemQueued, itemRemoved, importsAdded, syncRequested),
+        matcher: isAnyOf(itemDiscarded, itemQueued, importsAdded, syncRequested),
         effect: () => wake(SETTLE_MS),
       }),
     ),

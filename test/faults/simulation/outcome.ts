@@ -53,6 +53,13 @@ export function expectSoundTotals(server: ChangesPage) {
   expect(server.me.xp, 'XP').toBe(xp);
 }
 
+export function expectNoRecordFell(before: Record<string, Bests>, after: Record<string, Bests>) {
+  for (const [exerciseId, bests] of Object.entries(before === after ? {} : before)) {
+    for (const [kind, value] of Object.entries(bests))
+      expect(after[exerciseId]?.[kind]).toBeGreaterThanOrEqual(value);
+  }
+}
+
 export async function expectAgreement(server: ChangesPage, phone: Phone) {
   const bests: Record<string, Bests> = {};
   for (const entry of server.entries)

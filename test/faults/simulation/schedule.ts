@@ -9,7 +9,7 @@ import { createPhone, type Backend, type Phone } from '../../support/phone';
 import { createAirwaves } from './airwaves';
 import { createLedger } from './ledger';
 import { lifterMoves } from './lifterMoves';
-import { expectAgreement, expectNothingLost, expectSoundTotals } from './outcome';
+import { expectAgreement, expectNoRecordFell, expectNothingLost, expectSoundTotals } from './outcome';
 import { worldMoves } from './worldMoves';
 
 const MOVES = { ...lifterMoves, ...worldMoves };
@@ -42,6 +42,7 @@ export async function play(
   const phones = [createPhone(backend), createPhone(backend), createPhone(backend)] as const;
 
   async function takeTurn(phone: Phone, move: string, dice = 0) {
+    const bestsBefore = phone.isRunning ? phone.state.records.bests : {};
     try {
       if (!phone.isRunning) {
         await phone.launch(lifter, { isNew: phone === phones[0] });
@@ -53,6 +54,7 @@ export async function play(
       if (!(error instanceof StorageError)) throw error;
     }
     await quiet();
+    if (phone.isRunning) expectNoRecordFell(bestsBefore, phone.state.records.bests);
   }
 
   try {

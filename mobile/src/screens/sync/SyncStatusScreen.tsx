@@ -1,7 +1,20 @@
+import { ReadOnlyTiles } from '../../components/progress/ReadOnlyTiles';
 import { describeSync } from '../../components/sync/describeSync';
 import { RestoreBar } from '../../components/sync/RestoreBar';
-import { Button, Card, Column, Header, IconDisc, Row, Screen, Scroll, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  Header,
+  IconDisc,
+  Row,
+  Screen,
+  Scroll,
+  SectionTitle,
+  Text,
+} from '../../components/ui';
 import { useSyncStatus } from '../../hooks/data/sync';
+import { useLifetimeTotals } from '../../hooks/data/totals';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { syncRequested } from '../../store/sync/syncSlice';
 import { FailedList } from './FailedList';
@@ -10,6 +23,7 @@ import { WaitingList } from './WaitingList';
 export function SyncStatusScreen() {
   const dispatch = useAppDispatch();
   const status = useSyncStatus();
+  const totals = useLifetimeTotals();
   const isBackingOff = useAppSelector(({ sync }) => sync.hasConnection && sync.server !== 'answering');
   const { icon, color, title, detail } = describeSync(status);
   return (
@@ -34,6 +48,8 @@ export function SyncStatusScreen() {
         </Card>
         <FailedList />
         <WaitingList />
+        <SectionTitle title="On this phone" />
+        <ReadOnlyTiles metrics={['workouts', 'sets', 'prs']} totals={totals} />
       </Scroll>
     </Screen>
   );

@@ -57,7 +57,7 @@ export const queueSlice = createSlice({
     itemDiscarded: (queue, { payload: id }: PayloadAction<string>) =>
       current(queue).flatMap((item) => {
         if (item.id !== id) return item;
-        return isWorkoutChange(item.write) ? { ...item, discarded: !isWaiting(item) } : [];
+        return isWorkoutChange(item.write) ? { ...item, discarded: true } : [];
       }),
     itemRemoved: (queue, { payload: id }: PayloadAction<string>) => without(current(queue), id),
   },

@@ -49,7 +49,7 @@ export function SyncStatusScreen() {
         <FailedList />
         <WaitingList />
         <SectionTitle title="On this phone" />
-        <ReadOnlyTiles metrics={['workouts', 'sets', 'prs']} totals={totals} />
+        <ReadOnlyTiles metrics={['workouts', 'sets', 'volumeKg']} totals={totals} />
       </Scroll>
     </Screen>
   );

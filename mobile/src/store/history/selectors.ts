@@ -13,7 +13,7 @@ interface LifetimeTotals extends Totals {
   lastDay: Day | null;
 }
 
-export type ExerciseUsage = Record<string, { workouts: number; lastAt: number }>;
+type ExerciseUsage = Record<string, { workouts: number; lastAt: number }>;
 
 export const selectIndex = (state: RootState) => state.history.index;
 

@@ -54,6 +54,17 @@ test('two offline phones that each finish a workout, one with a new exercise, en
   }
 });
 
+test('a PR keeps its flag and XP though another phone had set a higher one', async ({ phone, addPhone }) => {
+  const other = await addPhone();
+  await logWorkout(phone, { weightKg: 100 });
+  const lighter = await logWorkout(other, { weightKg: 90 });
+  for (const each of [phone, other]) await each.sync();
+
+  expect(await other.dispatch(loadWorkout(lighter.id))).toMatchObject({ sets: [{ isPr: true }] });
+  expect(other.state.records.bests['bench-press']?.max_weight).toBe(100);
+  expect(other.state.account.me?.xp).toBe(152);
+});
+
 test('an edit that was open while another phone’s arrived does not undo it', async ({ phone, addPhone }) => {
   const base = await logWorkout(phone, {});
   await phone.sync();

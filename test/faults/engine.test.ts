@@ -13,7 +13,7 @@ import { aWorkout } from '../../core/test/builders';
 import { createMemoryRoutes } from '../memoryRoutes/memoryRoutes';
 import { accountOnServer } from '../support/accountOnServer';
 import { checkSet, importTraining, logWorkout } from '../support/lifting';
-import { hanging, onlyFor, unreachable, working } from '../support/networks';
+import { answering, hanging, onlyFor, unreachable, working } from '../support/networks';
 import { createPhone } from '../support/phone';
 import { pushChanges, wholeWorkout } from '../support/training';
 
@@ -22,12 +22,12 @@ afterEach(() => void vi.useRealTimers());
 
 const pass = (ms: number) => vi.advanceTimersByTimeAsync(ms);
 
-async function openApp() {
+async function openApp({ isNew = true } = {}) {
   const routes = createMemoryRoutes();
   const lifter = await routes.signUp();
   const photos = { formPart: vi.fn(async () => new Blob(['jpeg'])), release: vi.fn(async () => {}) };
   const phone = createPhone(routes, { photos: photos as unknown as Photos });
-  await phone.launch(lifter, { isNew: true, open: openAccount });
+  await phone.launch(lifter, { isNew, open: openAccount });
   const uploaded = async () => (await accountOnServer(lifter.api)).workouts;
   async function logAndPost() {
     const { id: workoutId } = await logWorkout(phone, {});
@@ -62,6 +62,15 @@ test('an unreachable server is tried until it answers', async () => {
   await pass(31 * SECOND);
   expect(await uploaded()).toHaveLength(1);
   expect(selectSyncStatus(phone.state)).toMatchObject({ isOffline: false, unsent: 0 });
+});
+
+test('a restore whose pages fail backs off, though other requests succeed', async () => {
+  const { phone } = await openApp({ isNew: false });
+  const failingPage = vi.fn(answering(500));
+  phone.network = onlyFor('/sync/history', failingPage);
+  await pass(50 * SECOND);
+  expect(failingPage.mock.calls.length).toBeOneOf([5, 6, 7, 8]);
+  expect(selectSyncStatus(phone.state).isServerFailing).toBe(true);
 });
 
 test('another phone’s workout arrives on return to the foreground, and within a minute while in front', async () => {

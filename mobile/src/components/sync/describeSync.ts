@@ -43,6 +43,6 @@ export function describeSync(status: SyncStatus): SyncDescription {
     const title = `Sending ${formatCount(unsent, 'change')}`;
     return { icon: 'cloud-upload', color: 'link', title, detail: 'It’s already saved on this phone.' };
   }
-  const detail = 'Your training is on this phone and in your account.';
+  const detail = 'Nothing is waiting. Each set goes to your account as you log it.';
   return { icon: 'cloud-done', color: 'gain', title: 'All synced', detail };
 }

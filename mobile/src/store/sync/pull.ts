@@ -9,7 +9,7 @@ import { entriesReceived } from '../records/recordsSlice';
 import type { AppThunk } from '../store';
 import { prepareToReceive, receiveWorkouts } from './receiveWorkouts';
 import { selectRecordsKnown } from './selectors';
-import { changesPulled, historyPulled, pullStarted } from './syncSlice';
+import { changesPulled, historyPulled, pullFailed, pullStarted } from './syncSlice';
 
 const byId = (workouts: SyncedWorkout[], deletedIds: string[] = []) =>
   new Map<string, HeldWorkout>([
@@ -24,7 +24,6 @@ const pullChanges =
   async (dispatch, getState, { api }) => {
     const before = getState();
     const hadRecords = selectRecordsKnown(before);
-    dispatch(pullStarted());
     const after = before.sync.position.cursor;
     const page = await fetchChanges(api, { after, workouts: hadRecords ? 'include' : 'skip' });
     const workouts = byId(page.workouts, page.deletedWorkoutIds);
@@ -55,8 +54,15 @@ const pullHistory =
 /** Reads one page from the server, and tells whether one was due. */
 export const pullNextPage = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
   const { isPullDue, position } = getState().sync;
-  if (isPullDue) await dispatch(pullChanges());
-  else if (position.restore?.stage === 'workouts') await dispatch(pullHistory(position.restore.oldest));
-  else return false;
+  if (isPullDue) {
+    dispatch(pullStarted());
+    await dispatch(pullChanges()).catch((error: unknown) => {
+      dispatch(pullFailed());
+      throw error;
+    });
+    return true;
+  }
+  if (position.restore?.stage !== 'workouts') return false;
+  await dispatch(pullHistory(position.restore.oldest));
   return true;
 };

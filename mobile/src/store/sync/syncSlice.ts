@@ -46,6 +46,10 @@ export const syncSlice = createSlice({
     pullStarted(state) {
       state.isPullDue = false;
     },
+    /** Unlike a request to sync, this does not cut the backoff short. */
+    pullFailed(state) {
+      state.isPullDue = true;
+    },
     changesPulled(state, { payload: { cursor, more } }: PayloadAction<Pick<ChangesPage, 'cursor' | 'more'>>) {
       const { position } = state;
       position.cursor = cursor;
@@ -65,10 +69,8 @@ export const syncSlice = createSlice({
     serverAnswered(state) {
       state.server = 'answering';
     },
-    /** A pull stays due, so that there is always a request with which to find out that the trouble is over. */
     exchangeFailed(state, { payload: server }: PayloadAction<Exclude<ServerState, 'answering'>>) {
       state.server = server;
-      state.isPullDue = true;
     },
     connectionChanged(state, { payload: hasConnection }: PayloadAction<boolean>) {
       state.hasConnection = hasConnection;
@@ -83,6 +85,7 @@ export const syncSlice = createSlice({
 export const {
   syncRequested,
   pullStarted,
+  pullFailed,
   changesPulled,
   historyPulled,
   serverAnswered,

@@ -1,6 +1,5 @@
 import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { connectStores } from '@rackmates/server/billing/stores';
 import { buildServer } from '@rackmates/server/buildServer';
 import { format, resolveConfig } from 'prettier';
 import { devSettings } from '../server/devSettings';
@@ -15,7 +14,7 @@ async function writeOpenApi() {
     settings: devSettings(configuredDatabaseUrl(), tmpdir()),
     clock: Date,
     mailer: createInbox(),
-    stores: connectStores({}),
+    stores: {},
   });
   const style = await resolveConfig(FILE);
   await writeFile(FILE, await format(JSON.stringify(server.openApi()), { ...style, filepath: FILE }));

@@ -54,8 +54,10 @@ export async function buildServer(
     jobs,
     openApi: () => app.swagger(),
     /** Resolves to the server's address. */
-    listen: () => {
+    listen: async () => {
       sockets.open(adapterPool, socketHandlers);
+      // The adapter connects in the background and gives no sign when it has. This waits in line behind it.
+      await adapterPool.query('select 1');
       return app.listen({ host: HOST, port: PORT });
     },
     /** Lets the requests in progress finish. */

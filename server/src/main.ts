@@ -1,13 +1,28 @@
 import { once } from 'node:events';
+import { access, constants, mkdir } from 'node:fs/promises';
 import { SECOND } from '@rackmates/core/time/spans';
 import { connectStores } from './billing/stores';
 import { buildServer } from './buildServer';
 import { scheduleJobs } from './jobs';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { migrateDatabase } from './migrations';
-import { readSettings, settingsSchema } from './settings';
+import { readSettings, settingsSchema, type Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 20 * SECOND;
+
+function reasonFor(error: unknown): string {
+  if (error instanceof AggregateError) return error.errors.map(reasonFor).join('; ');
+  return error instanceof Error ? error.message : String(error);
+}
+
+const blame = (setting: keyof Settings) => (cause: unknown) => {
+  throw new Error(`${setting} cannot be used: ${reasonFor(cause)}`, { cause });
+};
+
+async function prepareFolder(path: string) {
+  await mkdir(path, { recursive: true });
+  await access(path, constants.W_OK);
+}
 
 async function runUntilSignalled() {
   const { SMTP_URL, MAIL_FROM, ...settings } = readSettings(settingsSchema, process.env);
@@ -17,7 +32,8 @@ async function runUntilSignalled() {
     mailer: createSmtpMailer(SMTP_URL, MAIL_FROM),
     stores: connectStores(process.env),
   });
-  await migrateDatabase(settings.DATABASE_URL);
+  await prepareFolder(settings.MEDIA_DIR).catch(blame('MEDIA_DIR'));
+  await migrateDatabase(settings.DATABASE_URL).catch(blame('DATABASE_URL'));
   const signalled = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   await server.listen();
   const stopJobs = scheduleJobs(server.jobs, server.context.log);
@@ -32,6 +48,6 @@ async function runUntilSignalled() {
 try {
   await runUntilSignalled();
 } catch (error) {
-  console.error(`Rackmates cannot run. ${error instanceof Error ? error.message : String(error)}`);
+  console.error(`Rackmates cannot run. ${reasonFor(error)}`);
   process.exit(1);
 }

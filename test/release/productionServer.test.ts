@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { authRoutes } from '@rackmates/core/auth/contract';
 import { postRoutes } from '@rackmates/core/posts/contract';
 import { userRoutes } from '@rackmates/core/users/contract';
+import { urlOfDatabase } from '@rackmates/dev/server/localDatabase';
 import { createApiClient } from '@rackmates/mobile/src/api/client';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -69,6 +70,12 @@ test('every missing or wrong setting is named at start', async () => {
   await expect(start).rejects.toThrow(
     /Exited with 1:.*DATABASE_URL is missing\s+MAIL_FROM is missing\s+CODE_SECRET must .*TRUSTED_PROXIES must /s,
   );
+});
+
+test('a database that does not exist is named at start', async () => {
+  const start = deployment.start({ DATABASE_URL: urlOfDatabase('rackmates_never_created') });
+
+  await expect(start).rejects.toThrow(/DATABASE_URL cannot be used: .*rackmates_never_created/);
 });
 
 test('there is no /dev route', async () => {

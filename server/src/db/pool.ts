@@ -11,6 +11,7 @@ export function openPool(databaseUrl: string, size: number, onLost: (error: Erro
     max: size,
     min: size,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // Frees the row locks of a process that vanished without closing its connections.
     idle_in_transaction_session_timeout: 30 * SECOND,

@@ -1,5 +1,4 @@
 import { syncRoutes } from '@rackmates/core/sync/contract';
-import { MINUTE } from '@rackmates/core/time/spans';
 import { setLike } from '@rackmates/mobile/src/api/posts';
 import type { DevServer } from '../../server/devServer';
 import type { SignedUp } from '../../server/signUp';

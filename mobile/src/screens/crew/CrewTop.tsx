@@ -20,8 +20,7 @@ export function CrewTop({ crew, posts }: { crew: ReturnType<typeof useCrew>; pos
     <Column gap="md" style={styles.top}>
       <OfflineBanner />
       {data && <PeopleSection title="Requests" people={data.incoming} most={REQUESTS_SHOWN} crew={data} />}
-      {data &&
-        (data.friends.length > 0 ? <TrainingNow crew={data} readAt={crew.dataUpdatedAt} /> : <Invitation />)}
+      {data && (data.friends.length > 0 ? <TrainingNow friends={data.friends} /> : <Invitation />)}
       {crew.isLoading && <Skeleton count={1} height={168} />}
       {crew.isLoadingError && posts && (
         <Notice

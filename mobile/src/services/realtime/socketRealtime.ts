@@ -1,3 +1,4 @@
+import type { Refusal } from '@rackmates/core/api/contract';
 import type { ClientEvents, ServerEvents } from '@rackmates/core/realtime/events';
 import { SECOND } from '@rackmates/core/time/spans';
 import { io, type Socket } from 'socket.io-client';
@@ -52,7 +53,7 @@ export const socketRealtime: Realtime = ({ url, token, onDismissed }) => {
     async sendCheer(cheer) {
       // Socket.IO would hold the cheer and send it late.
       if (!socket?.connected) throw new Error('The socket is not connected');
-      return socket.timeout(ANSWER_TIMEOUT).emitWithAck('cheer:send', cheer);
+      return socket.timeout(ANSWER_TIMEOUT).emitWithAck('cheer:send', cheer) as Promise<Refusal | null>;
     },
   };
 };

@@ -4,6 +4,7 @@ import { useLifterCard } from '../../../hooks/query/lifters';
 import type { ScreenProps } from '../../../navigation/screenTable';
 import { LifterOptions } from './LifterOptions';
 import { LifterPortrait } from './LifterPortrait';
+import { LiveNow } from './LiveNow';
 import { RecentPrs } from './RecentPrs';
 import { WeekCard } from './WeekCard';
 
@@ -25,6 +26,7 @@ export function LifterScreen({ route }: ScreenProps<'Lifter'>) {
           />
         )}
         {person && <LifterPortrait person={person} friendsSince={figures?.friendsSince ?? null} />}
+        {person?.relation === 'friend' && <LiveNow friend={person} />}
         {figures && <WeekCard week={figures.week} />}
         {figures && <RecentPrs prs={figures.recentPrs} />}
         {figures === null && (

@@ -18,6 +18,7 @@ import {
 import { formatCount } from '../../../format/numbers';
 import { useCrew } from '../../../hooks/query/crew';
 import { space, themedStyles } from '../../../theme';
+import { useKnownTraining } from '../useKnownTraining';
 import { PersonRow } from './PersonRow';
 
 const WORTH_SEARCHING = 8;
@@ -26,7 +27,8 @@ export function FriendsScreen() {
   const navigation = useNavigation();
   const crew = useCrew();
   const [typed, setTyped] = useState('');
-  const { friends = [], training = [] } = crew.data ?? {};
+  const { training } = useKnownTraining();
+  const friends = crew.data?.friends ?? [];
   const sought = normalHandle(typed);
   const shown = friends.filter(({ handle, displayName }) =>
     `${handle} ${displayName}`.toLowerCase().includes(sought),
@@ -63,7 +65,7 @@ export function FriendsScreen() {
         keyExtractor={({ id }) => id}
         renderItem={({ item: friend }) => (
           <Card flush style={styles.friend}>
-            <PersonRow person={friend} isTraining={training.some(({ userId }) => userId === friend.id)}>
+            <PersonRow person={friend} isTraining={training?.some(({ userId }) => userId === friend.id)}>
               <TierBadge tier={friend.tier} level={friend.level} size={38} />
             </PersonRow>
           </Card>

@@ -21,9 +21,7 @@ export function useSelfiePhoto() {
   const [hasCamera, setHasCamera] = useState(true);
   const [problem, setProblem] = useState<string | null>(null);
 
-  async function choose(wanted: PhotoSource) {
-    const source = wanted === 'camera' && (await photos.requestCamera()) ? 'camera' : 'library';
-    if (source !== wanted) setHasCamera(false);
+  async function pick(source: PhotoSource) {
     try {
       const photo = await photos.pick(source);
       if (photo) setSelfie({ photo, crop: widestCrop(photo, nearestShape(photo).aspect) });
@@ -33,7 +31,14 @@ export function useSelfiePhoto() {
     }
   }
 
-  const start = useEffectEvent(() => void choose('camera'));
+  const openCamera = () =>
+    photos.requestCamera().then((isAllowed) => {
+      setHasCamera(isAllowed);
+      return pick(isAllowed ? 'camera' : 'library');
+    });
+  const choose = (source: PhotoSource) => (source === 'camera' ? openCamera() : pick(source));
+
+  const start = useEffectEvent(() => void openCamera());
   useEffect(() => start(), []);
 
   const changeCrop = (change: (selfie: Selfie) => Crop) =>

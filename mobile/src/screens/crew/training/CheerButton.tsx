@@ -9,7 +9,7 @@ import { useSendCheer } from '../../../hooks/query/cheers';
 import type { Training } from '../../../hooks/query/crew';
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
-import { radius, themedStyles, TOUCH_TARGET } from '../../../theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from '../../../theme';
 
 /** Its own component, so that nothing ticks each second once the wait is over. */
 function Cooldown({ cheeredAt, onOver }: { cheeredAt: number; onOver: (cheeredAt: number) => void }) {
@@ -55,6 +55,7 @@ export function CheerButton({ friend, training: { workoutId, cheeredAt }, emoji 
 const styles = themedStyles((palette) => ({
   cooldown: {
     minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

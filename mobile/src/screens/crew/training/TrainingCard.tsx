@@ -1,14 +1,13 @@
 import type { CheerEmoji } from '@rackmates/core/crew/cheers';
-import { MINUTE } from '@rackmates/core/time/spans';
 import type { Lifter } from '@rackmates/core/users/contract';
 import { useNavigation } from '@react-navigation/native';
 import { Appear, Avatar, Card, RecordPill, Row, Tap, Text } from '../../../components/ui';
-import { formatDuration } from '../../../format/durations';
 import { useUnit } from '../../../hooks/data/account';
 import type { Training } from '../../../hooks/query/crew';
 import { themedStyles } from '../../../theme';
 import { formatPr } from '../formatPr';
 import { CheerButton } from './CheerButton';
+import { describeTraining } from './describeTraining';
 
 interface TrainingCardProps {
   friend: Lifter;
@@ -21,8 +20,7 @@ export function TrainingCard({ friend, training, emoji, now }: TrainingCardProps
   const navigation = useNavigation();
   const unit = useUnit();
   const { lastPr } = training;
-  const exercise = training.exerciseName ?? 'Warming up';
-  const time = formatDuration(Math.max(MINUTE, now - training.startedAt));
+  const { exercise, time } = describeTraining(training, now);
   const prWords = lastPr ? `, new ${lastPr.exerciseName} PR of ${formatPr(lastPr, unit)}` : '';
   return (
     <Card gap="sm" style={styles.card}>

@@ -1,24 +1,19 @@
 import { CHEER_EMOJI, type CheerEmoji } from '@rackmates/core/crew/cheers';
-import { PRESENCE_LIFE } from '@rackmates/core/crew/presence';
-import { SECOND } from '@rackmates/core/time/spans';
+import type { Lifter } from '@rackmates/core/users/contract';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { Card, Column, IconDisc, Row, Text } from '../../../components/ui';
-import { useIsConnected } from '../../../hooks/crew/useRealtime';
-import type { Crew } from '../../../hooks/query/crew';
-import { useNow } from '../../../hooks/useNow';
 import { radius, space, themedStyles } from '../../../theme';
+import { useKnownTraining } from '../useKnownTraining';
 import { EmojiChoice } from './EmojiChoice';
 import { TrainingCard } from './TrainingCard';
 
-export function TrainingNow({ crew, readAt }: { crew: Crew; readAt: number }) {
+export function TrainingNow({ friends }: { friends: Lifter[] }) {
   const [emoji, setEmoji] = useState<CheerEmoji>(CHEER_EMOJI[0]);
-  const now = useNow(15 * SECOND);
-  // Cut off for longer than a heartbeat lasts, the phone no longer knows who is training.
-  const isKnown = useIsConnected() || now - readAt < PRESENCE_LIFE;
-  const friends = new Map(crew.friends.map((friend) => [friend.id, friend]));
-  const cards = (isKnown ? crew.training : []).flatMap((training) => {
-    const friend = friends.get(training.userId);
+  const { training: known, now } = useKnownTraining();
+  const friendsById = new Map(friends.map((friend) => [friend.id, friend]));
+  const cards = (known ?? []).flatMap((training) => {
+    const friend = friendsById.get(training.userId);
     return friend ? [{ friend, training }] : [];
   });
 
@@ -44,11 +39,11 @@ export function TrainingNow({ crew, readAt }: { crew: Crew; readAt: number }) {
         />
       ) : (
         <Card style={styles.quiet}>
-          <IconDisc icon={isKnown ? 'moon' : 'cloud-offline'} color="muted" ground="track" size={40} />
+          <IconDisc icon={known ? 'moon' : 'cloud-offline'} color="muted" ground="track" size={40} />
           <Text variant="secondary" color="muted" grow>
-            {isKnown
+            {known
               ? 'Nobody’s lifting right now. Friends show up here the moment they start.'
-              : 'You’ll see who’s lifting once you’re back online.'}
+              : 'You’ll see who’s lifting as soon as we’re connected.'}
           </Text>
         </Card>
       )}

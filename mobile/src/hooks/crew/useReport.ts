@@ -1,16 +1,16 @@
 import type { NewReport } from '@rackmates/core/moderation/contract';
 import { REPORT_REASONS, type ReportReason } from '@rackmates/core/moderation/report';
 import type { Lifter } from '@rackmates/core/users/contract';
-import { useMenu, useToast } from '../../components/ui';
+import { useMenu, useToast, type MenuItem } from '../../components/ui';
 import { useSendReport } from '../query/reports';
 
-const REASON_LABELS: Record<ReportReason, string> = {
-  harassment: 'Bullying or hate',
-  sexual: 'Nudity or sexual content',
-  violence: 'Violence or self-harm',
-  spam: 'Spam or a scam',
-  impersonation: 'Pretending to be someone',
-  other: 'Something else',
+const REASONS: Record<ReportReason, Pick<MenuItem, 'label' | 'icon'>> = {
+  harassment: { label: 'Bullying or hate', icon: 'sad-outline' },
+  sexual: { label: 'Nudity or sexual content', icon: 'eye-off-outline' },
+  violence: { label: 'Violence or self-harm', icon: 'warning-outline' },
+  spam: { label: 'Spam or a scam', icon: 'megaphone-outline' },
+  impersonation: { label: 'Pretending to be someone', icon: 'person-circle-outline' },
+  other: { label: 'Something else', icon: 'flag-outline' },
 };
 
 /** Asks for a reason, then reports. `onReported` runs once the server has the report. */
@@ -31,7 +31,7 @@ export function useReport() {
       title: 'What’s wrong?',
       subtitle: `${author.displayName} won’t know who reported it.`,
       items: REPORT_REASONS.map((reason) => ({
-        label: REASON_LABELS[reason],
+        ...REASONS[reason],
         // A failure has already been shown by then.
         onPress: () => mutateAsync({ ...target, reason }).then(thank, () => undefined),
       })),

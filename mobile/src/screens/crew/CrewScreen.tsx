@@ -12,6 +12,8 @@ import { CrewTop } from './CrewTop';
 import { FeedEnd } from './feed/FeedEnd';
 import { PostCard } from './feed/PostCard';
 
+const NEAR_TOP = 300;
+
 const renderPost = ({ item }: { item: Post }) => (
   <View style={styles.post}>
     <PostCard post={item} />
@@ -25,6 +27,7 @@ export function CrewScreen() {
   const feed = useFeed();
   const posts = usePostCache();
   const [refreshing, setRefreshing] = useState(false);
+  const [isNearTop, setNearTop] = useState(true);
   const list = useRef<FlashListRef<Post>>(null);
   useScrollToTop(list);
 
@@ -59,7 +62,9 @@ export function CrewScreen() {
         keyExtractor={(post) => post.id}
         renderItem={renderPost}
         contentContainerStyle={pageContent}
-        maintainVisibleContentPosition={{ disabled: true }}
+        // At the top a new post comes into view. Further down, it must not move what is being read.
+        maintainVisibleContentPosition={{ disabled: isNearTop }}
+        onScroll={({ nativeEvent }) => setNearTop(nativeEvent.contentOffset.y < NEAR_TOP)}
         ListHeaderComponent={<CrewTop crew={crew} posts={feed.data} />}
         ListFooterComponent={
           <FeedEnd feed={feed} hasFriends={Boolean(crew.data?.friends.length)} onRetry={refresh} />

@@ -1,7 +1,8 @@
 import { Image, type ImageSource } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row } from '../../../components/ui';
+import { useReconnect } from '../../../hooks/crew/useRealtime';
 import { space, themedStyles } from '../../../theme';
 
 /** Whatever shape was uploaded, one post never takes over the feed. */
@@ -17,12 +18,19 @@ interface PhotoFrameProps {
 
 export function PhotoFrame({ source, aspect, alt, children }: PhotoFrameProps) {
   const aspectRatio = Math.min(Math.max(aspect, ASPECTS.tallest), ASPECTS.widest);
+  const [attempt, setAttempt] = useState(0);
+  const failedAttempt = useRef<number>(null);
+  useReconnect(() => {
+    if (failedAttempt.current === attempt) setAttempt(attempt + 1);
+  });
   return (
     <View style={[styles.frame, { aspectRatio }]}>
       <Icon name="image-outline" size={44} color="muted" />
       {source && (
         <Image
+          key={attempt}
           source={source}
+          onError={() => (failedAttempt.current = attempt)}
           recyclingKey={source.uri}
           accessibilityLabel={alt}
           style={StyleSheet.absoluteFill}

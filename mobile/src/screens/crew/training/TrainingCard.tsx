@@ -29,8 +29,8 @@ export function TrainingCard({ friend, training, emoji, now }: TrainingCardProps
         style={styles.friend}
         onPress={() => navigation.navigate('Lifter', { userId: friend.id })}
       >
-        <Row gap="sm" style={styles.line}>
-          <Avatar person={friend} size={58} ring={lastPr ? 'record' : 'gain'} />
+        <Row style={[styles.line, styles.portrait]}>
+          <Avatar person={friend} size={54} ring={lastPr ? 'record' : 'gain'} />
           {lastPr && (
             <Appear key={prWords} from="small" style={styles.pr}>
               <RecordPill text="New PR" />
@@ -61,8 +61,9 @@ export function TrainingCard({ friend, training, emoji, now }: TrainingCardProps
 }
 
 const styles = themedStyles(() => ({
-  card: { minWidth: 140, maxWidth: 200, padding: 10 },
+  card: { width: 164, padding: 10 },
   friend: { alignItems: 'center' },
+  portrait: { minHeight: 58, gap: 6 },
   pr: { flexShrink: 1, alignItems: 'flex-start', gap: 1 },
   name: { maxWidth: '100%', marginTop: 6 },
   line: { maxWidth: '100%' },

@@ -1,8 +1,12 @@
 /** Best first. Ties share a place and keep their order: 1, 1, 3. */
 export function rankBy<Entry>(entries: readonly Entry[], scoreOf: (entry: Entry) => number) {
   const sorted = [...entries].sort((a, b) => scoreOf(b) - scoreOf(a));
-  const scores = sorted.map(scoreOf);
-  return sorted.map((entry) => ({ ...entry, rank: scores.indexOf(scoreOf(entry)) + 1 }));
+  const rankOfScore = new Map<number, number>();
+  return sorted.map((entry, index) => {
+    const rank = rankOfScore.get(scoreOf(entry)) ?? index + 1;
+    rankOfScore.set(scoreOf(entry), rank);
+    return { ...entry, rank };
+  });
 }
 
 export interface Chase<Entry> {

@@ -68,7 +68,7 @@ export const newRivalrySchema = z
     muscle: z.enum(MUSCLES).nullable(),
     endDay: z.iso.date('Pick an end date'),
     inviteeIds: z
-      .array(z.uuid())
+      .array(z.uuid().toLowerCase())
       .overwrite((ids) => [...new Set(ids)])
       .min(1, 'Invite at least one friend')
       .max(MAX_INVITEES, `Invite up to ${MAX_INVITEES} friends`),
@@ -79,7 +79,7 @@ export const newRivalrySchema = z
   });
 export type NewRivalry = z.infer<typeof newRivalrySchema>;
 
-const params = z.object({ rivalryId: z.uuid() });
+const params = z.object({ rivalryId: z.uuid().toLowerCase() });
 const positionSchema = z.int32().min(0);
 
 export const rivalryRoutes = defineRoutes({

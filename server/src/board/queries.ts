@@ -3,6 +3,7 @@ import type { BoardRow } from '@rackmates/core/board/contract';
 import type { BoardWeek } from '@rackmates/core/board/week';
 import { and, eq, gt, gte, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared, type Slot } from '../db/prepared';
 import { friendsOf, inCrewOf } from '../friends/visibility';
 import { lifterColumns, toLifter } from '../users/lifter';
 import { users } from '../users/tables';
@@ -13,26 +14,27 @@ const started = workouts.countedStartedAt;
 const xpWhere = (condition: SQL) =>
   sql<number>`coalesce(sum(${workouts.xpEarned}) filter (where ${condition}), 0)::int`;
 
-export async function readBoard(db: Database, viewerId: string, week: BoardWeek): Promise<BoardRow[]> {
+const selectEntries = prepared('board_entries', (db, slot: Slot<BoardWeek & { viewerId: string }>) => {
+  const viewerId = slot('viewerId');
   const friends = friendsOf(db, viewerId);
-  const thisWeek = gte(started, week.startsAt);
+  const thisWeek = gte(started, slot('startsAt', started));
   const totals = db
     .select({
       xp: xpWhere(thisWeek).as('week_xp'),
       workouts: sql<number>`(count(*) filter (where ${thisWeek}))::int`.as('week_workouts'),
-      xpLastWeek: xpWhere(lte(started, week.samePointLastWeek)).as('last_week_xp'),
+      xpLastWeek: xpWhere(lte(started, slot('samePointLastWeek', started))).as('last_week_xp'),
     })
     .from(workouts)
     .where(
       and(
         eq(workouts.userId, users.id),
-        gte(started, week.lastWeekStartsAt),
-        lt(started, week.endsAt),
+        gte(started, slot('lastWeekStartsAt', started)),
+        lt(started, slot('endsAt', started)),
         gt(workouts.xpEarned, 0),
       ),
     )
     .as('totals');
-  const rows = await db
+  return db
     .select({
       lifter: lifterColumns,
       friendSince: friends.since,
@@ -46,6 +48,10 @@ export async function readBoard(db: Database, viewerId: string, week: BoardWeek)
     .crossJoinLateral(totals)
     .where(and(inCrewOf(db, viewerId, users.id), isNull(users.suspendedAt)))
     .orderBy(sql`${users.id} <> ${viewerId}`, users.displayName, users.id);
+});
+
+export async function readBoard(db: Database, viewerId: string, week: BoardWeek): Promise<BoardRow[]> {
+  const rows = await selectEntries(db, { ...week, viewerId });
   return rankBoard(
     rows.map((row) => ({ ...row, lifter: toLifter(row.lifter), since: row.friendSince ?? row.createdAt })),
     week,

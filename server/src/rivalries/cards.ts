@@ -8,7 +8,7 @@ import type { Transaction } from '../db/transaction';
 import { announceChange, announceMessage } from './announce';
 import { rankMembers, readMembers } from './members';
 import { appendLine, findMessage } from './messages';
-import { countScore, countSessions } from './scores';
+import { gainsIn, sessionsIn } from './scores';
 import { rivalryMessages, type RivalryRow } from './tables';
 
 async function marginOverBestRival(tx: Database, rivalryId: string, userId: string): Promise<number> {
@@ -41,10 +41,11 @@ export async function keepCard(
   workout: { userId: string; workoutId: string },
 ): Promise<void> {
   const { tx, afterCommit } = transaction;
-  if ((await countSessions(tx, rivalry, workout)) === 0) {
+  const isThisOne = ({ workoutId }: { workoutId: string }) => workoutId === workout.workoutId;
+  if (!(await sessionsIn(tx, rivalry, workout.userId)).some(isThisOne)) {
     return removeCards(context, transaction, workout.workoutId, rivalry.id);
   }
-  const gain = await countScore(tx, rivalry, workout);
+  const gain = (await gainsIn(tx, rivalry, workout.userId)).find(isThisOne)?.gain ?? 0;
   const [posted] = await tx
     .update(rivalryMessages)
     .set({ gain })

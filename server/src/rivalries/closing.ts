@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, or } from 'drizzle-orm';
+import { and, eq, lte, or } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { inTransaction, type Transaction } from '../db/transaction';
@@ -18,8 +18,9 @@ export async function callOff(tx: Database, { id }: RivalryRow): Promise<void> {
 }
 
 async function declareResult(context: Context, rivalry: RivalryRow, { tx, afterCommit }: Transaction) {
-  for (const userId of userIdsOf(await readMembers(tx, rivalry.id), 'joined'))
-    await recount(tx, rivalry, userId);
+  for (const { userId, score } of rankMembers(await readMembers(tx, rivalry.id))) {
+    if (userId) await recount(tx, rivalry, userId, score);
+  }
   for (const member of rankMembers(await readMembers(tx, rivalry.id))) {
     await tx.update(rivalryMembers).set({ finalRank: member.rank }).where(eq(rivalryMembers.id, member.id));
     const news = member.rank === 1 ? 'You won!' : 'It’s over. See who won.';
@@ -28,7 +29,7 @@ async function declareResult(context: Context, rivalry: RivalryRow, { tx, afterC
   await tx.update(rivalries).set({ state: 'ended' }).where(eq(rivalries.id, rivalry.id));
 }
 
-const close = (context: Context, id: string) =>
+export const closeIfDue = (context: Context, id: string) =>
   inTransaction(context, async (transaction) => {
     const { tx, afterCommit } = transaction;
     // Whoever gets the lock second finds it no longer due, so each rivalry closes once.
@@ -39,14 +40,8 @@ const close = (context: Context, id: string) =>
     await (rivalry.state === 'pending' ? callOff(tx, rivalry) : declareResult(context, rivalry, transaction));
   });
 
-/** Ends or cancels the rivalries whose time has come: all of them, or those of one lifter. */
-export async function closeDueRivalries(context: Context, userId?: string): Promise<void> {
-  const { db, clock } = context;
-  const idsOf = (id: string) =>
-    db.select({ id: rivalryMembers.rivalryId }).from(rivalryMembers).where(eq(rivalryMembers.userId, id));
-  const due = await db
-    .select({ id: rivalries.id })
-    .from(rivalries)
-    .where(and(isDue(clock.now()), userId === undefined ? undefined : inArray(rivalries.id, idsOf(userId))));
-  for (const { id } of due) await close(context, id);
+/** Ends or cancels every rivalry whose time has come. */
+export async function closeDueRivalries(context: Context): Promise<void> {
+  const due = await context.db.select({ id: rivalries.id }).from(rivalries).where(isDue(context.clock.now()));
+  for (const { id } of due) await closeIfDue(context, id);
 }

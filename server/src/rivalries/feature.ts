@@ -5,41 +5,34 @@ import type { Feature } from '../feature';
 import { exportRivalries } from './accountExport';
 import { removeCards } from './cards';
 import { markRead, requireMember, sendText } from './chat';
-import { closeDueRivalries } from './closing';
+import { closeDueRivalries, closeIfDue } from './closing';
 import { createRivalry } from './creation';
 import { cancel, join, leave, withdrawEverywhere } from './joining';
 import { readPage } from './messages';
-import { listRivalries, readRivalry } from './queries';
-import { followWorkout, rescore } from './training';
+import { readRivalries, readRivalry } from './reading';
+import { followExercises, followWorkout } from './training';
 
 export const rivalriesFeature = (context: Context): Feature => ({
   routes(serve) {
     const { db } = context;
 
-    // A request that comes between a deadline and the job closes the rivalry itself, so none is ever seen overdue.
-    serve(rivalryRoutes.list, async ({ user }) => {
-      await closeDueRivalries(context, user.id);
-      return listRivalries(db, user.id);
-    });
-
-    serve(rivalryRoutes.read, async ({ user, params }) => {
-      await closeDueRivalries(context, user.id);
-      return readRivalry(db, user.id, params.rivalryId);
-    });
-
-    serve(rivalryRoutes.leave, async ({ user, params }) => {
-      await closeDueRivalries(context, user.id);
-      await leave(context, user.id, params.rivalryId);
-    });
+    serve(rivalryRoutes.list, ({ user }) => readRivalries(context, user.id));
+    serve(rivalryRoutes.read, ({ user, params }) => readRivalry(context, user.id, params.rivalryId));
 
     serve(rivalryRoutes.create, async ({ user, body }) => {
       await createRivalry(context, user.id, body);
-      return readRivalry(db, user.id, body.id);
+      return readRivalry(context, user.id, body.id);
     });
 
     serve(rivalryRoutes.join, async ({ user, params }) => {
       await join(context, user.id, params.rivalryId);
-      return readRivalry(db, user.id, params.rivalryId);
+      return readRivalry(context, user.id, params.rivalryId);
+    });
+
+    serve(rivalryRoutes.leave, async ({ user, params }) => {
+      // Nobody slips out of a result by leaving between the deadline and the job.
+      await closeIfDue(context, params.rivalryId);
+      await leave(context, user.id, params.rivalryId);
     });
 
     serve(rivalryRoutes.cancel, ({ user, params }) => cancel(context, user.id, params.rivalryId));
@@ -59,9 +52,7 @@ export const rivalriesFeature = (context: Context): Feature => ({
 
   jobs: [{ name: 'close due rivalries', everyMs: 5 * SECOND, run: () => closeDueRivalries(context) }],
   onWorkoutChanged: (change, transaction) => followWorkout(context, change, transaction),
-  async onExercisesChanged(user, transaction) {
-    await rescore(context, user.id, transaction);
-  },
+  onExercisesChanged: (user, transaction) => followExercises(context, user.id, transaction),
   beforeWorkoutDeleted: (workoutId, transaction) => removeCards(context, transaction, workoutId),
   beforeAccountDeleted: (user, transaction) => withdrawEverywhere(context, user.id, transaction),
   exportAccount: exportRivalries,

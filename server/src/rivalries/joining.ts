@@ -25,7 +25,7 @@ export const join = (context: Context, userId: string, rivalryId: string): Promi
     const startAt = rivalry.state === 'pending' ? now : rivalry.startAt;
     await tx.update(rivalries).set({ state: 'active', startAt }).where(eq(rivalries.id, rivalryId));
     await tx.update(rivalryMembers).set({ status: 'joined' }).where(membership(rivalryId, userId));
-    await recount(tx, { ...rivalry, startAt }, userId);
+    await recount(tx, { ...rivalry, startAt }, userId, 0);
     afterCommit(() => announceChange(context, rivalryId));
     afterCommit(() => push(context, rivalry, rivals, `${user.displayName} is in`));
   });

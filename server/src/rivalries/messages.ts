@@ -13,7 +13,7 @@ const PAGE = 40;
 /** A badge reads 99+ from here on. */
 const MOST_UNREAD = 100;
 
-const readableBy = (viewerId: string) =>
+const readableBy = (viewerId: string | SQL) =>
   and(
     notBlocked(viewerId, rivalryMessages.userId),
     notReported(viewerId, 'message', rivalryMessages.id, rivalryMessages.userId),
@@ -31,7 +31,7 @@ export async function readersOf(db: Database, messageId: string, userIds: string
 }
 
 /** A column for a query that joins the viewer's row of `rivalryMembers`. */
-export function unreadCount(db: Database, viewerId: string) {
+export function unreadCount(db: Database, viewerId: SQL) {
   const unread = db
     .select({ id: rivalryMessages.id })
     .from(rivalryMessages)

@@ -2,6 +2,7 @@ import type { Rivalry } from '@rackmates/core/rivalries/contract';
 import { isOpen, OPEN_STATES } from '@rackmates/core/rivalries/rivalry';
 import { and, desc, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared, type Slot } from '../db/prepared';
 import { notBlocked } from '../friends/visibility';
 import { notFound } from '../http/Refused';
 import { readMembers, standingsOf } from './members';
@@ -15,7 +16,7 @@ export const noSuchRivalry = () => notFound('You’re not in this rivalry any mo
 const stillOpen = () => inArray(rivalries.state, OPEN_STATES);
 
 /** Members see a rivalry for good. An invitation shows while it can be taken, unless its sender is blocked. */
-const shownTo = (viewerId: string) =>
+const shownTo = (viewerId: string | SQL) =>
   and(
     eq(rivalryMembers.rivalryId, rivalries.id),
     eq(rivalryMembers.userId, viewerId),
@@ -29,14 +30,28 @@ const shownTo = (viewerId: string) =>
     ),
   );
 
-export async function listRivalries(db: Database, viewerId: string, only?: SQL): Promise<Rivalry[]> {
-  const rows = await db
-    .select({ rivalry: rivalries, status: rivalryMembers.status, unread: unreadCount(db, viewerId) })
-    .from(rivalries)
-    .innerJoin(rivalryMembers, shownTo(viewerId))
-    .where(only)
-    .orderBy(desc(stillOpen()), desc(rivalries.endAt), rivalries.id)
-    .limit(MOST_LISTED);
+const selectShown = prepared(
+  'rivalries_shown',
+  (db, slot: Slot<{ viewerId: string; onlyId: string | null }>) =>
+    db
+      .select({
+        rivalry: rivalries,
+        status: rivalryMembers.status,
+        unread: unreadCount(db, slot('viewerId')),
+      })
+      .from(rivalries)
+      .innerJoin(rivalryMembers, shownTo(slot('viewerId')))
+      .where(or(sql`${slot('onlyId')}::uuid is null`, eq(rivalryMembers.rivalryId, slot('onlyId'))))
+      .orderBy(desc(stillOpen()), desc(rivalries.endAt), rivalries.id)
+      .limit(MOST_LISTED),
+);
+
+export async function listRivalries(
+  db: Database,
+  viewerId: string,
+  onlyId: string | null,
+): Promise<Rivalry[]> {
+  const rows = await selectShown(db, { viewerId, onlyId });
   if (rows.length === 0) return [];
   const everyone = await readMembers(db, ...rows.map(({ rivalry }) => rivalry.id));
   return rows.map(({ rivalry, status, unread }) => {
@@ -52,12 +67,6 @@ export async function listRivalries(db: Database, viewerId: string, only?: SQL):
   });
 }
 
-export async function readRivalry(db: Database, viewerId: string, rivalryId: string): Promise<Rivalry> {
-  const [rivalry] = await listRivalries(db, viewerId, eq(rivalries.id, rivalryId));
-  if (!rivalry) throw noSuchRivalry();
-  return rivalry;
-}
-
 /** Locks a rivalry that the caller may see, and tells whether they have joined it. */
 export async function lockRivalry(tx: Database, userId: string, rivalryId: string) {
   const [found] = await tx
@@ -71,7 +80,7 @@ export async function lockRivalry(tx: Database, userId: string, rivalryId: strin
 }
 
 /** Locks a lifter's rivalries, always in the same order, so that two rivals cannot deadlock. */
-export const lockRivalriesOf = (tx: Database, userId: string, only?: SQL) =>
+export const lockRivalriesOf = (tx: Database, userId: string | SQL, only?: SQL) =>
   tx
     .select({ rivalry: rivalries, score: rivalryMembers.score })
     .from(rivalryMembers)

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { prepared, type Slot } from '../db/prepared';
 import type { Transaction } from '../db/transaction';
 import type { WorkoutChanged } from '../feature';
 import { announceStandings } from './announce';
@@ -8,22 +9,26 @@ import { lockRivalriesOf } from './queries';
 import { recount } from './scores';
 import { rivalries, rivalryMembers, type RivalryRow } from './tables';
 
-/** Recounts a lifter in each running rivalry, and returns those. With none, it costs one index probe. */
-export async function rescore(
-  context: Context,
-  userId: string,
-  { tx, afterCommit }: Transaction,
-): Promise<RivalryRow[]> {
-  const running = await lockRivalriesOf(
-    tx,
-    userId,
+const lockRunning = prepared('rivalries_running', (db, slot: Slot<{ userId: string }>) =>
+  lockRivalriesOf(
+    db,
+    slot('userId'),
     and(eq(rivalries.state, 'active'), eq(rivalryMembers.status, 'joined')),
-  );
+  ),
+);
+
+/** Recounts a lifter in the running rivalries that a change can move, and returns those. With none, it is one index probe. */
+async function rescore(
+  context: Context,
+  { tx, afterCommit }: Transaction,
+  userId: string,
+  canMove: (rivalry: RivalryRow) => boolean,
+) {
+  const running = (await lockRunning(tx, { userId })).filter(({ rivalry }) => canMove(rivalry));
   for (const { rivalry, score } of running) {
-    if ((await recount(tx, rivalry, userId)) !== score)
-      afterCommit(() => announceStandings(context, rivalry.id));
+    if (await recount(tx, rivalry, userId, score)) afterCommit(() => announceStandings(context, rivalry.id));
   }
-  return running.map(({ rivalry }) => rivalry);
+  return running;
 }
 
 export async function followWorkout(
@@ -31,8 +36,18 @@ export async function followWorkout(
   { user, workoutId, before, after }: WorkoutChanged,
   transaction: Transaction,
 ) {
-  const running = await rescore(context, user.id, transaction);
-  if (!after || (before?.state !== 'finished' && after.state !== 'finished')) return;
-  for (const rivalry of running)
+  const touchesSession = before?.state === 'finished' || after?.state === 'finished';
+  const running = await rescore(
+    context,
+    transaction,
+    user.id,
+    ({ metric }) => touchesSession || metric !== 'sessions',
+  );
+  if (!after || !touchesSession) return;
+  for (const { rivalry } of running)
     await keepCard(context, transaction, rivalry, { userId: user.id, workoutId });
+}
+
+export async function followExercises(context: Context, userId: string, transaction: Transaction) {
+  await rescore(context, transaction, userId, ({ metric }) => metric === 'muscle');
 }

@@ -1,6 +1,6 @@
 import type { Rivalry } from '@rackmates/core/rivalries/contract';
 import { isOpen, OPEN_STATES } from '@rackmates/core/rivalries/rivalry';
-import { and, desc, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared, type Slot } from '../db/prepared';
 import { notBlocked } from '../friends/visibility';

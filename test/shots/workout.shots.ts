@@ -22,11 +22,11 @@ test('a repeated workout', async ({ openApp, newLifter }) => {
   await press(page, 'Log 11 reps');
   await shoot(page, 'workout-gold-key-rest-over');
   await press(page, 'Log 11 reps');
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 500));
-  await page.screenshot({ path: '/tmp/team/logging/celebration.png' });
-  await page.clock.resume();
+  await shoot(page, 'workout-record');
   await page.clock.fastForward(16_000);
-  await shoot(page, 'workout-resting');
+  await press(page, 'Fold dock');
+  await shoot(page, 'workout-dock-folded');
+  await press(page, 'Show dock');
 
   await typeInto(button(exerciseCard(page, 'Overhead Press'), 'Set 1 weight'), 48.75);
   await shoot(page, 'workout-keypad');
@@ -82,10 +82,9 @@ test('a first workout, offline and in pounds', async ({ openApp, newLifter }) =>
 
   await logSet(page, { exercise: 'Deadlift', weight: 315, reps: 5 });
   await shoot(page, 'workout-first-record');
-  await press(exerciseCard(page, 'Deadlift'), 'Add set');
-  await typeInto(button(page, 'Set 2 weight'), 1122.75);
+  await typeInto(button(exerciseCard(page, 'Deadlift'), 'Set 2 weight'), 1122.75);
   await shoot(page, 'workout-large-numbers');
-  await press(page, 'Check set 2');
+  await press(exerciseCard(page, 'Deadlift'), 'Check set 2');
   await shoot(page, 'workout-slip-question');
   await press(page, 'Yes, count it');
   await finishWorkout(page);

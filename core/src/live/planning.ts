@@ -37,11 +37,15 @@ const rowLike = (set: SetEntry, id: string) =>
     label: set.label === 'failure' ? null : set.label,
   });
 
-/** A new exercise arrives with last time's rows, or with one to fill in. */
-export function planBlock(exercise: Exercise, { past, unit, newId }: Planner): Block {
+/** A new exercise arrives with last time's rows, or the first time with empty ones. */
+export function planBlock(exercise: Exercise, { past, unit, newId }: Planner, emptyRows = 1): Block {
   const rows = past[exercise.id]?.[0]?.sets.map((set) => rowLike(set, newId()));
   const load = exercise.loadType === 'bodyweight' ? { kg: 0, typedIn: unit } : null;
-  return blockFor(exercise, newId(), rows ?? [openRow(newId(), { load })]);
+  return blockFor(
+    exercise,
+    newId(),
+    rows ?? Array.from({ length: emptyRows }, () => openRow(newId(), { load })),
+  );
 }
 
 /** Last time's set with this row's number: a warm-up for a warm-up, and a working set for a working set. */

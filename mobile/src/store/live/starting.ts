@@ -13,7 +13,9 @@ import { edits } from './editorSlice';
 import { pastLoaded } from './liveSlice';
 import { selectDraft, selectPast } from './selectors';
 
-export interface Plan {
+const USUAL_SETS = 3;
+
+interface Plan {
   repeat?: Workout;
   splitDay?: SplitDay;
 }
@@ -37,7 +39,9 @@ export const planBlocks =
   (exerciseIds: string[]): AppThunk<Promise<Block[]>> =>
   async (dispatch, getState) => {
     const planner = await dispatch(loadPast(exerciseIds));
-    return exerciseIds.map((id) => planBlock(selectExerciseLookup(getState())(id), planner));
+    // Only after the last exercise does the dock offer one more. Among several, a single row would send it on too soon.
+    const emptyRows = exerciseIds.length > 1 ? USUAL_SETS : 1;
+    return exerciseIds.map((id) => planBlock(selectExerciseLookup(getState())(id), planner, emptyRows));
   };
 
 const planDraft =

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../../components/ui';
 import { formatRest } from '../../../format/sets';
 import { useTick } from '../../../hooks/workout/useTick';
-import { themedStyles } from '../../../theme';
+import { gradients, themedStyles } from '../../../theme';
 
 /** All that a tick redraws. The bar drains in steps of a second, so that nothing runs between ticks. */
 export function Countdown({ rest }: { rest: Rest }) {
@@ -33,5 +33,5 @@ export function Countdown({ rest }: { rest: Rest }) {
 
 const styles = themedStyles((palette) => ({
   draining: { transformOrigin: 'left', backgroundColor: palette.logged },
-  over: { backgroundColor: palette.rivalry },
+  over: { backgroundColor: gradients.rivalry[1] },
 }));

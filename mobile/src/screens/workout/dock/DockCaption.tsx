@@ -57,7 +57,7 @@ function prompt({ spot, load, isArmed, isFolded }: DockCaptionProps) {
   if (isArmed) return 'tap again for a record';
   if (!spot.row) return 'one more?';
   if (isFolded) return 'up next';
-  return load ? 'tap your reps to log it' : 'pick a weight';
+  return load ? 'tap reps to log it' : 'pick a weight';
 }
 
 export function DockCaption(props: DockCaptionProps) {
@@ -68,8 +68,11 @@ export function DockCaption(props: DockCaptionProps) {
     <Row>
       <UndoButton disabled={!canUndo} />
       <Column grow>
-        <Text variant="label" color={isArmed ? 'record' : 'text'} {...LINE}>
-          {`${spotName(spot)} · ${prompt(props)}`}
+        <Text variant="secondary" color={isArmed ? 'record' : 'soft'} {...LINE}>
+          <Text variant="label" maxFontSizeMultiplier={CELL_TEXT_SCALE}>
+            {spotName(spot)}
+          </Text>
+          {` · ${prompt(props)}`}
         </Text>
         <Text variant="secondary" color="muted" {...LINE}>
           {loading ? platesText(loading) : name}

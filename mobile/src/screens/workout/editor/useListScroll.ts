@@ -3,8 +3,8 @@ import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView, View } from '
 import { useDisplay } from '../../../hooks/useDisplay';
 import { space } from '../../../theme';
 
-/** Room above a row that is scrolled to: its card's heading, or the sets just before it. */
-const CONTEXT_ABOVE = 88;
+/** Room above a row that is scrolled to: enough for the set just logged, even in the card before. */
+const CONTEXT_ABOVE = 192;
 
 /** Measures only the view that it is asked about, and only then, so that no row has to report its layout. */
 export function useListScroll() {

@@ -33,7 +33,7 @@ export function Key({ text, look = 'plain', small, children, ...tap }: KeyProps)
           variant="strong"
           color={INK[look]}
           maxFontSizeMultiplier={CELL_TEXT_SCALE}
-          style={small ? text.length > 4 && styles.long : styles.large}
+          style={small ? [text.length > 4 && styles.long, text.length > 5 && styles.longer] : styles.large}
         >
           {text}
         </Text>
@@ -62,5 +62,6 @@ const styles = themedStyles((palette) => ({
   goldHeld: { borderColor: palette.record, backgroundColor: palette.recordTint },
   goldArmed: { backgroundColor: palette.record },
   large: { fontSize: 20, lineHeight: 26 },
-  long: { fontSize: 13, letterSpacing: -0.4 },
+  long: { letterSpacing: -0.6 },
+  longer: { fontSize: 12 },
 }));

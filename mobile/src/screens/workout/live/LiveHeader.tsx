@@ -10,6 +10,7 @@ import { Elapsed } from '../../../components/workout/Elapsed';
 import { formatCount } from '../../../format/numbers';
 import { formatWeight } from '../../../format/weights';
 import { useUnit } from '../../../hooks/data/account';
+import { useDisplay } from '../../../hooks/useDisplay';
 import { edits } from '../../../store/live/editorSlice';
 import { column, space, themedStyles, TOUCH_TARGET } from '../../../theme';
 import { useEditor } from '../editor/editorContext';
@@ -20,6 +21,8 @@ interface LiveHeaderProps {
   onRename: () => void;
   children: ReactNode;
 }
+
+const NARROW_SCREEN = 380;
 
 const Backdrop = memo(function Backdrop() {
   return <Gradient tone="action" style={StyleSheet.absoluteFill} />;
@@ -40,7 +43,8 @@ const FinishButton = memo(function FinishButton() {
 export function LiveHeader({ draft, onRename, children }: LiveHeaderProps) {
   const unit = useUnit();
   const { name, sets, volumeKg } = digestWorkout(toWorkout(draft));
-  const figures = ` · ${sets} of ${formatCount(rowsOf(draft).length, 'set')} · ${formatWeight(volumeKg, unit)}`;
+  const volume = useDisplay().width < NARROW_SCREEN ? '' : ` · ${formatWeight(volumeKg, unit)}`;
+  const figures = ` · ${sets} of ${formatCount(rowsOf(draft).length, 'set')}${volume}`;
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top + space.sm }]}>
       <Backdrop />
@@ -50,8 +54,10 @@ export function LiveHeader({ draft, onRename, children }: LiveHeaderProps) {
           <Text variant="cardTitle" numberOfLines={1}>
             {name}
           </Text>
-          <Text variant="secondary" numberOfLines={1} tabular>
-            <Elapsed since={draft.startedAt} />
+          <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" tabular>
+              <Elapsed since={draft.startedAt} />
+            </Text>
             {draft.blocks.length > 0 && figures}
           </Text>
         </Tap>

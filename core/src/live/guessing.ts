@@ -17,10 +17,19 @@ export function guessNext(situation: Situation): Effort | null {
   return predicted && { load: { kg: predicted.kg, typedIn: predicted.typedIn }, reps: predicted.reps };
 }
 
+/** The prediction goes by position and knows no labels, so after a skipped row or around a warm-up last time's row is the better guess. */
+function rowToGuess({ rows }: Block) {
+  const next = rows.findIndex(isOpen);
+  const row = rows[next];
+  if (row?.filledBy === 'guess' && row.reps === null) return row;
+  const isInStep = rows.slice(next).every(isOpen) && rows[next - 1]?.label !== 'warmup';
+  return isInStep && row?.filledBy === 'guess' && row.label === null ? row : undefined;
+}
+
 /** The prediction for a block's next row, if that row holds only a guess and the prediction is another. */
 export function freshGuess(draft: Draft, block: Block, past: PastSessions, unit: Unit) {
-  const row = block.rows.find(isOpen);
-  if (row?.filledBy !== 'guess' || !(block.exerciseId in past)) return null;
+  const row = rowToGuess(block);
+  if (!row || !(block.exerciseId in past)) return null;
   const guess = guessNext(situationOf(draft, block, past, unit));
   return guess && (guess.load.kg !== row.load?.kg || guess.reps !== row.reps)
     ? { rowId: row.id, ...guess }

@@ -51,16 +51,21 @@ export const insertRows = (draft: Draft, blockId: string, index: number, rows: R
     rows: [...block.rows.slice(0, index), ...rows, ...block.rows.slice(index)],
   }));
 
+/** Rows that have moved to another position keep their numbers, which a guess by position would replace. */
+const asPlanned = (row: Row): Row =>
+  row.filledBy === 'guess' && row.reps !== null ? { ...row, filledBy: 'plan' } : row;
+
 export function removeRow(draft: Draft, rowId: string): Draft {
   const place = findRow(draft, rowId);
   if (!place) return draft;
+  const index = place.block.rows.indexOf(place.row);
   return editBlock(draft, place.block.id, (block) => ({
     ...block,
-    rows: block.rows.filter((row) => row.id !== rowId),
+    rows: [...block.rows.slice(0, index), ...block.rows.slice(index + 1).map(asPlanned)],
   }));
 }
 
-/** Warm-ups go before the first set still to do. The rows after them become the plan, so no guess replaces them. */
+/** Warm-ups go before the first set still to do. */
 export function addWarmUps(draft: Draft, blockId: string, warmUps: (Effort & { id: string })[]): Draft {
   const added = warmUps.map(({ id, ...effort }) =>
     openRow(id, { ...effort, label: 'warmup', filledBy: 'plan' }),
@@ -68,7 +73,7 @@ export function addWarmUps(draft: Draft, blockId: string, warmUps: (Effort & { i
   return editBlock(draft, blockId, (block) => {
     const kept = block.rows
       .filter((row) => !(isOpen(row) && row.label === 'warmup' && row.filledBy !== 'lifter'))
-      .map((row): Row => (row.filledBy === 'guess' ? { ...row, filledBy: 'plan' } : row));
+      .map(asPlanned);
     const index = Math.max(0, kept.findIndex(isOpen));
     return { ...block, rows: [...kept.slice(0, index), ...added, ...kept.slice(index)] };
   });

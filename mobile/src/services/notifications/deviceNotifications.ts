@@ -2,14 +2,18 @@ import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
   dismissNotificationAsync,
+  getLastNotificationResponse,
   getPermissionsAsync,
+  PermissionStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
   type NotificationPermissionsStatus,
+  type NotificationResponse,
   type NotificationTriggerInput,
 } from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -36,9 +40,14 @@ function prepare() {
   ]);
 }
 
-function toPermission({ granted, canAskAgain }: NotificationPermissionsStatus): NotificationPermission {
-  if (granted) return 'granted';
-  return canAskAgain ? 'unasked' : 'denied';
+/** Android can hold the permission while all of the app's notifications are off, and only the status tells. */
+function toPermission({
+  status,
+  granted,
+  canAskAgain,
+}: NotificationPermissionsStatus): NotificationPermission {
+  if (status === PermissionStatus.GRANTED) return 'granted';
+  return canAskAgain && !granted ? 'unasked' : 'denied';
 }
 
 async function post({ id, title, body, path }: Notice, trigger: NotificationTriggerInput) {
@@ -68,10 +77,15 @@ export const deviceNotifications: LocalNotifications = {
     await Promise.all([cancelScheduledNotificationAsync(id), dismissNotificationAsync(id)]);
   },
   onOpened(listener) {
-    const subscription = addNotificationResponseReceivedListener(({ notification }) => {
-      const path = notification.request.content.data?.path;
-      if (typeof path === 'string') listener(path);
-    });
+    function open(response: NotificationResponse | null) {
+      const path = response?.notification.request.content.data?.path;
+      if (typeof path !== 'string') return;
+      clearLastNotificationResponse();
+      listener(path);
+    }
+    // A tap that launches the app comes before anything listens.
+    open(getLastNotificationResponse());
+    const subscription = addNotificationResponseReceivedListener(open);
     return () => subscription.remove();
   },
 };

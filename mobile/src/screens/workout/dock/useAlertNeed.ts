@@ -1,7 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import { useNotificationPermission } from '../../../hooks/query/notificationPermission';
 import { useServices } from '../../../hooks/useServices';
-import { useAppDispatch } from '../../../store/hooks';
-import { placeRestAlert } from '../../../store/live/restAlerts';
 
 export interface AlertNeed {
   kind: 'ask' | 'denied' | 'exact';
@@ -12,19 +10,7 @@ export interface AlertNeed {
 /** What stands between the lifter and an alert that comes on time, with the way to clear it. */
 export function useAlertNeed(): AlertNeed | null {
   const { notifications } = useServices();
-  const dispatch = useAppDispatch();
-  const { data: permission, refetch } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => notifications.permission(),
-    networkMode: 'always',
-    staleTime: 0,
-  });
-
-  async function ask() {
-    await notifications.requestPermission();
-    await Promise.all([refetch(), dispatch(placeRestAlert())]);
-  }
-
+  const { permission, ask } = useNotificationPermission();
   if (permission === 'unasked') {
     const message = 'Get an alert when rest is over, even with your phone locked.';
     return { kind: 'ask', message, action: { label: 'Allow', onPress: ask } };

@@ -1,4 +1,5 @@
 import { EQUIPMENT, type Equipment, type LoadType, type Muscle } from './exercise';
+import { inEnglish } from './inEnglish';
 import { standardWords } from './nameWords';
 
 /** The first that fits wins, so a leg curl is not taken for a curl. */
@@ -28,7 +29,7 @@ export const usualLoadType = (equipment: Equipment): LoadType =>
 
 /** A first offer for an exercise that the catalogue lacks. The lifter sees it and can change it. */
 export function guessTraits(name: string): GuessedTraits {
-  const words = standardWords(name);
+  const words = standardWords(inEnglish(name));
   const text = words.join(' ');
   const equipment = EQUIPMENT.find((kind) => words.includes(kind)) ?? 'other';
   return {

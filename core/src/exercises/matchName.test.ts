@@ -33,7 +33,27 @@ test.each([
   expect(matchBuiltIn(name)?.id).toBe(id);
 });
 
-test.each(['Bench Press (Kettlebell)', 'Benhc Press', 'Bench Press with Chains', 'Press', 'Dumbbell', ''])(
-  'a near miss is no match: “%s”',
-  (name) => expect(matchBuiltIn(name)).toBeUndefined(),
-);
+test.each([
+  ['Press de Banca Inclinado (Mancuerna)', 'incline-dumbbell-press'],
+  ['Remo Inclinado (Barra)', 'barbell-row'],
+  ['Supino (Halter)', 'dumbbell-bench-press'],
+  ['Puxada Alta na Polia (Máquina)', 'lat-pulldown'],
+  ['Barra Fixa', 'pull-up'],
+  ['Soulevé de Terre Roumain (Haltère)', 'dumbbell-romanian-deadlift'],
+  ['Presse Épaules Assis (Machine)', 'machine-shoulder-press'],
+  ['Bankdrücken (Langhantel)', 'bench-press'],
+  ['Sitzendes Rudern am Kabelzug - V-Griff (Kabel)', 'close-grip-cable-row'],
+])('translated, %s is %s', (name, id) => {
+  expect(matchBuiltIn(name)?.id).toBe(id);
+});
+
+test.each([
+  'Squat A',
+  'Sentadilla con Cadenas',
+  'Bench Press (Kettlebell)',
+  'Benhc Press',
+  'Bench Press with Chains',
+  'Press',
+  'Dumbbell',
+  '',
+])('a near miss is no match: “%s”', (name) => expect(matchBuiltIn(name)).toBeUndefined());

@@ -41,6 +41,8 @@ const SPELLINGS: [written: RegExp, standard: string][] = [
   [/\bbentover\b/g, 'bent over'],
   [/\bv (bar|handle)\b/g, 'v'],
   [/\bsitting\b/g, 'seated'],
+  [/\bext\b/g, 'extension'],
+  [/\bpectoral\b/g, 'pec'],
   [/\bpalloff\b/g, 'pallof'],
   [/\b(flye|flie)\b/g, 'fly'],
   [/\bcalve\b/g, 'calf'],

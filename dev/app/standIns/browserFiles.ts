@@ -19,4 +19,6 @@ export const browserFiles: Files = {
     URL.revokeObjectURL(href);
     return Promise.resolve();
   },
+
+  clearCache: () => undefined,
 };

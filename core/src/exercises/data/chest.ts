@@ -34,7 +34,7 @@ export const chest = (): CatalogueRow[] => [
   ['pec-deck', 'Pec Deck', 'machine', 'weighted', ['shoulders'], 'Butterfly', 'Butterfly (Pec Deck)', 'Pec Deck Fly'],
   ['chest-press', 'Chest Press', 'machine', 'weighted', ['triceps', 'shoulders'], 'Seated Chest Press', 'Machine Bench Press', 'Flat Machine Bench Press'],
   ['incline-chest-press', 'Incline Chest Press', 'machine', 'weighted', ['shoulders', 'triceps'], 'Incline Machine Press', 'Incline Machine Bench Press'],
-  ['decline-chest-press', 'Decline Chest Press', 'machine', 'weighted', ['triceps'], 'Decline Machine Bench Press', 'Decline Iso-Lateral Chest Press'],
+  ['decline-chest-press', 'Decline Chest Press', 'machine', 'weighted', ['triceps'], 'Decline Machine Press', 'Decline Machine Bench Press', 'Decline Iso-Lateral Chest Press'],
   ['iso-lateral-chest-press', 'Iso-Lateral Chest Press', 'machine', 'weighted', ['triceps', 'shoulders'], 'Plate-Loaded Chest Press'],
   ['iso-lateral-incline-press', 'Iso-Lateral Incline Press', 'machine', 'weighted', ['shoulders', 'triceps'], 'Iso-Lateral Incline Chest Press', 'Plate-Loaded Incline Chest Press'],
   ['smith-machine-bench-press', 'Smith Machine Bench Press', 'smith', 'weighted', ['triceps', 'shoulders'], 'Flat Smith Machine Bench Press'],

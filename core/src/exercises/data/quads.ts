@@ -48,7 +48,7 @@ export const quads = (): CatalogueRow[] => [
   ['belt-squat', 'Belt Squat', 'machine', 'weighted', ['glutes']],
   ['machine-squat', 'Machine Squat', 'machine', 'weighted', ['glutes'], 'V Squat'],
   ['smith-machine-squat', 'Smith Machine Squat', 'smith', 'weighted', ['glutes', 'hamstrings']],
-  ['smith-machine-split-squat', 'Smith Machine Split Squat', 'smith', 'weighted', ['glutes'], 'Smith Machine Bulgarian Split Squat'],
+  ['smith-machine-split-squat', 'Smith Machine Split Squat', 'smith', 'weighted', ['glutes'], 'Smith Machine Bulgarian Split Squat', 'Smith Machine Bulgarian Squat'],
   ['smith-machine-lunge', 'Smith Machine Lunge', 'smith', 'weighted', ['glutes', 'hamstrings']],
   ['bodyweight-squat', 'Bodyweight Squat', 'bodyweight', 'bodyweight', ['glutes'], 'Air Squat'],
   ['jump-squat', 'Jump Squat', 'bodyweight', 'bodyweight', ['glutes', 'calves']],

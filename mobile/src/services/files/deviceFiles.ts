@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files, TextFile } from './files';
 
@@ -7,6 +7,9 @@ const APPLE_TYPES: Record<TextFile['mimeType'], string> = {
   'text/csv': 'public.comma-separated-values-text',
   'application/json': 'public.json',
 };
+
+/** The first is expo-document-picker's own. */
+const CACHE_FOLDERS = { picked: 'DocumentPicker', shared: 'exports' };
 
 export const deviceFiles: Files = {
   async pick() {
@@ -19,9 +22,16 @@ export const deviceFiles: Files = {
 
   async share({ name, mimeType, text }) {
     // It stays in the cache, since the app that receives it may read it after the share sheet has closed.
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, CACHE_FOLDERS.shared, name);
+    file.create({ overwrite: true, intermediates: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
+  },
+
+  clearCache() {
+    for (const name of Object.values(CACHE_FOLDERS)) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
   },
 };

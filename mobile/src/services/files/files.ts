@@ -15,4 +15,6 @@ export interface Files {
   pick(): Promise<PickedFile | null>;
   /** Offers a file to the lifter, to save or send. */
   share(file: TextFile): Promise<void>;
+  /** Deletes the app's own copies of the files that were picked or shared. */
+  clearCache(): void;
 }

@@ -37,7 +37,7 @@ async function main() {
   const unit = UNITS.find((known) => known === values.unit);
   if (positionals.length !== 1 || unit !== values.unit) throw new Error(USAGE);
   // npm runs scripts from the project's root, and says where it was called from.
-  const path = resolve(process.env.INIT_CWD ?? '', ...positionals);
+  const path = resolve(String(process.env.INIT_CWD ?? '.'), ...positionals);
 
   checkFileSize((await stat(path)).size);
   const file = await readExport(await readFile(path, 'utf8'), { unit, dates: values.date });

@@ -15,7 +15,8 @@ import { clip, foldName } from '../text';
 import { derivedId } from './derivedId';
 import type { Holdings } from './holdings';
 
-const NAMES_PER_SLICE = 20;
+const NAMES_PER_SLICE = 10;
+const NAMES_ASKED = 8;
 
 export interface NameMatch {
   written: FileExercise;
@@ -49,9 +50,9 @@ function tallyNames(workouts: readonly FileWorkout[]) {
   return [...names];
 }
 
-/** For a name that gives no clue, such as one in another language: what else was trained that day. */
+/** For a name that gives no clue, such as one in another language: its workout's title and other lifts. */
 function muscleOfWorkout({ name, sets }: FileWorkout): Muscle {
-  const names = [...new Set(sets.map(({ exercise }) => exercise.name)), name];
+  const names = [name, ...new Set(sets.map(({ exercise }) => exercise.name))].slice(0, NAMES_ASKED);
   return names.map((one) => guessTraits(one).primaryMuscle).find(Boolean) ?? 'core';
 }
 

@@ -10,7 +10,7 @@ interface AvatarProps {
 
 const colorOf = (handle: string) =>
   avatarColors[
-    [...handle].reduce((sum, letter) => (sum * 7 + letter.charCodeAt(0)) % 9973, 0) % avatarColors.length
+    [...handle].reduce((sum, letter) => (sum * 137 + letter.charCodeAt(0)) % 9973, 0) % avatarColors.length
   ];
 
 /** The name stands beside it, so screen readers skip it. */

@@ -73,7 +73,7 @@ test('deleting the account asks, warns of billing, clears this phone and signs o
 
   await expect(shown(page, 'Your account was deleted')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeVisible();
-  expect(await stored()).not.toMatch(new RegExp(`${lifter.me.id}|noor|Push Pull Legs`));
+  await expect.poll(stored).not.toMatch(new RegExp(`${lifter.me.id}|noor|Push Pull Legs`));
   await expect(button(other, 'Sign in')).toBeVisible();
 });
 

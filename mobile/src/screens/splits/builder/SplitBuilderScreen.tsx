@@ -30,7 +30,9 @@ export function SplitBuilderScreen({ route }: ScreenProps<'SplitBuilder'>) {
   const { unlock } = usePremium();
   const hasActiveSplit = useActiveSplit() !== undefined;
   const existing = useSplits().find((split) => split.id === route.params?.splitId);
-  const [splitId] = useState(() => existing?.id ?? newId());
+  // If another device deletes the split meanwhile, what was entered here is saved as a new one.
+  const [unusedId] = useState(() => newId());
+  const splitId = existing?.id ?? unusedId;
   const firstStarter = STARTERS.find(({ name }) => name === route.params?.starter);
   const draft = useSplitForm(existing, firstStarter);
   const allowLeaving = useLeaveGuard(draft.isDirty);

@@ -2,11 +2,11 @@ import type { ReportKind } from '@rackmates/core/moderation/report';
 import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { reports } from './tables';
 
-const reportedBy = (viewerId: string, which: SQL | undefined) =>
+const reportedBy = (viewerId: string | SQL, which: SQL | undefined) =>
   sql`(select ${reports.targetId} from ${reports} where ${and(eq(reports.reporterId, viewerId), which)})`;
 
 /** Reported content is hidden from its reporter for good, and a reported person's until the report is closed. */
-export function notReported(viewerId: string, kind: ReportKind, id: Column, author: Column): SQL {
+export function notReported(viewerId: string | SQL, kind: ReportKind, id: Column, author: Column): SQL {
   const content = reportedBy(viewerId, eq(reports.kind, kind));
   const people = reportedBy(viewerId, and(eq(reports.kind, 'person'), isNull(reports.closedAt)));
   return sql`(${id} not in ${content} and ${author} not in ${people})`;

@@ -50,6 +50,13 @@ test('any period’s totals, bars and muscles are worked out offline', async ({ 
   await expect(sheet).toContainText('Yesterday · Upper');
   await expect(button(sheet, 'Bench Press')).toContainText('1 set · 10 reps · 1,000 kg');
   await press(sheet, 'Close');
+  const front = page
+    .getByRole('img', { name: 'Muscle heatmap, Last week. Most trained: Quads, Chest' })
+    .locator('> *')
+    .first();
+  await front.click({ position: { x: 45, y: 135 } });
+  await expect(sheet.getByRole('group', { name: 'Volume: 4,000 kg' })).toBeVisible();
+  await press(sheet, 'Close');
 
   await choose(page, 'Custom');
   await page.getByLabel('From', { exact: true }).fill('2026-12-30');

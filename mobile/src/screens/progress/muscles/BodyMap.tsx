@@ -1,69 +1,64 @@
 import { MUSCLES, type Muscle } from '@rackmates/core/exercises/exercise';
 import { MUSCLE_LABELS } from '@rackmates/core/exercises/labels';
 import type { MuscleTally } from '@rackmates/core/progress/breakdown';
-import Body, { type Slug } from 'react-native-body-highlighter';
-import { Column, Row } from '../../../components/ui';
+import { View, type GestureResponderEvent } from 'react-native';
+import Svg, { G, Path } from 'react-native-svg';
+import { Row } from '../../../components/ui';
 import { formatNames } from '../../../format/words';
-import { useIsNarrow } from '../../../hooks/progress/useIsNarrow';
-import { heatColors, palette } from '../../../theme';
+import { heatColors, palette, space, themedStyles } from '../../../theme';
+import { FIGURE, FIGURE_SIZE, type Side } from './figure';
+import { muscleAt } from './muscleAt';
 
-const PARTS: Record<Muscle, Slug[]> = {
-  chest: ['chest'],
-  back: ['upper-back', 'lower-back', 'trapezius'],
-  shoulders: ['deltoids'],
-  biceps: ['biceps'],
-  triceps: ['triceps'],
-  quads: ['quadriceps'],
-  hamstrings: ['hamstring'],
-  glutes: ['gluteal'],
-  calves: ['calves'],
-  core: ['abs', 'obliques'],
-  forearms: ['forearm'],
-};
+export const heatColor = (heat = 0): string => heatColors[heat - 1] ?? palette.field;
 
-// Listed because the figure's own greys win over its `defaultFill`.
-const NEVER_SHADED: Slug[] = [
-  'head',
-  'hair',
-  'neck',
-  'hands',
-  'adductors',
-  'knees',
-  'tibialis',
-  'ankles',
-  'feet',
-];
-const SIDES = ['front', 'back'] as const;
-
-export const heatColor = (heat: number): string => heatColors[heat - 1] ?? palette.field;
-
-interface BodyMapProps {
-  periodName: string;
+interface BodyProps {
   /** Ranked. */
   muscles: readonly MuscleTally[];
   onOpen: (muscle: Muscle) => void;
 }
 
-export function BodyMap({ periodName, muscles, onOpen }: BodyMapProps) {
-  const scale = useIsNarrow() ? 0.62 : 0.72;
-  const trained = muscles.filter(({ sets }) => sets > 0).map(({ muscle }) => MUSCLE_LABELS[muscle]);
-  const summary =
-    trained.length > 0 ? `Most trained: ${formatNames(trained.slice(0, 3))}` : 'Nothing trained';
-  const parts = [
-    ...muscles.flatMap(({ muscle, heat }) => PARTS[muscle].map((slug) => ({ slug, color: heatColor(heat) }))),
-    ...NEVER_SHADED.map((slug) => ({ slug, color: heatColor(0) })),
-  ];
-  const openPart = ({ slug }: { slug?: Slug }) => {
-    const muscle = MUSCLES.find((each) => slug && PARTS[each].includes(slug));
+function Body({ side, muscles, onOpen }: BodyProps & { side: Side }) {
+  const { width, height } = FIGURE_SIZE;
+  const figure = FIGURE[side];
+  const half = (
+    <>
+      <Path d={figure.frame.join('')} fill={heatColor()} />
+      {MUSCLES.filter((muscle) => figure[muscle]).map((muscle) => (
+        <Path
+          key={muscle}
+          d={figure[muscle]?.join('')}
+          fill={heatColor(muscles.find((tally) => tally.muscle === muscle)?.heat)}
+        />
+      ))}
+    </>
+  );
+  const open = ({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) => {
+    const muscle = muscleAt(side, locationX - width / 2, locationY);
     if (muscle) onOpen(muscle);
   };
   return (
-    <Row accessible role="img" aria-label={`Muscle heatmap, ${periodName}. ${summary}`} centered>
-      {SIDES.map((side) => (
-        <Column key={side} aria-hidden grow centered>
-          <Body side={side} data={parts} scale={scale} border="none" onBodyPartPress={openPart} />
-        </Column>
-      ))}
+    <View onStartShouldSetResponder={() => true} onResponderRelease={open} style={styles.body}>
+      <Svg width={width} height={height} viewBox={`${-width / 2} 0 ${width} ${height}`}>
+        {half}
+        <G transform="scale(-1, 1)">{half}</G>
+      </Svg>
+    </View>
+  );
+}
+
+export function BodyMap({ periodName, ...body }: BodyProps & { periodName: string }) {
+  const trained = body.muscles.filter(({ sets }) => sets > 0).map(({ muscle }) => MUSCLE_LABELS[muscle]);
+  const summary =
+    trained.length > 0 ? `Most trained: ${formatNames(trained.slice(0, 3))}` : 'Nothing trained';
+  return (
+    <Row accessible role="img" aria-label={`Muscle heatmap, ${periodName}. ${summary}`} style={styles.sides}>
+      <Body side="front" {...body} />
+      <Body side="back" {...body} />
     </Row>
   );
 }
+
+const styles = themedStyles(() => ({
+  sides: { justifyContent: 'space-evenly', paddingVertical: space.sm },
+  body: { pointerEvents: 'box-only' },
+}));

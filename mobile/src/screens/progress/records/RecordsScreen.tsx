@@ -1,6 +1,6 @@
 import { createSearch } from '@rackmates/core/exercises/search';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
 import { Unread } from '../../../components/progress/Unread';
 import { Card, EmptyState, Header, pageContent, Screen, SearchField } from '../../../components/ui';
 import { useExerciseLookup } from '../../../hooks/data/account';
@@ -38,7 +38,7 @@ export function RecordsScreen() {
         </Header>
       }
     >
-      <FlashList
+      <FlatList
         data={found ? records?.filter(({ exerciseId }) => found.has(exerciseId)) : records}
         keyExtractor={({ exerciseId }) => exerciseId}
         renderItem={({ item }) => (
@@ -47,7 +47,7 @@ export function RecordsScreen() {
           </Card>
         )}
         ListEmptyComponent={whyEmpty()}
-        maintainVisibleContentPosition={{ disabled: true }}
+
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageContent}
       />

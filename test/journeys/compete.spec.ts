@@ -13,6 +13,7 @@ import { logSet, startWorkout } from './steps/logging';
 const RIVALRIES = '/compete?segment=rivalries';
 
 const rival = (page, name) => page.getByRole('checkbox', { name, exact: true });
+const question = (page) => page.getByRole('dialog', { name: /\?$/ });
 const standing = (page, name) => page.getByRole('listitem', { name });
 
 test('acceptance 6: New rivalry opens the paywall for a free lifter, and the form after a purchase', async ({
@@ -119,6 +120,30 @@ test('a free lifter joins from the badge, and chats offline on a small phone', a
   await expect(shown(page, 'Hello?')).toBeVisible();
   await expect.poll(async () => (await fetchMessages(ines.api, id)).messages.length).toBe(3);
   await expect(shown(page, 'Born ready')).toHaveCount(1);
+});
+
+test('a lifter pages back, blocks a rival, leaves, declines and cancels', async ({ server, openApp }) => {
+  const [noor, theo, ines] = await liftersNamed(server, 'Noor', 'Theo', 'Ines');
+  const { id } = await startRivalry(server, noor, [theo]);
+  for (let line = 1; line <= 42; line++) await say(theo, id, `Line ${line}`);
+  await challenge(server, noor, [ines], { metric: 'sessions' });
+  await challenge(server, ines, [noor], { metric: 'muscle', muscle: 'core' });
+  const page = await openApp(noor, { path: RIVALRIES });
+  await press(page, /^Volume rivalry.*42 unread/);
+  await button(page, 'Theo: Line 42').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(button(page, 'Theo: Line 1')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await press(page, 'Theo: Line 1', 'Block');
+  await press(question(page), 'Block');
+  await expect(shown(page, /^Line /)).toHaveCount(0);
+
+  await press(page, 'Rivalry options', 'Leave rivalry', 'Leave', 'Decline Core rivalry', 'Decline');
+  await press(page, /^Sessions rivalry/, 'Rivalry options', 'Cancel rivalry');
+  await press(question(page), 'Cancel rivalry');
+  await expect(button(page, 'Try again')).toBeVisible();
+  expect(await fetchRivalries(noor.api)).toMatchObject([{ state: 'cancelled' }]);
 });
 
 test('a tenth invitee, a bad end date and a non-friend are each refused at the field, and the form is kept', async ({

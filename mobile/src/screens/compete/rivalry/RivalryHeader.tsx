@@ -3,22 +3,28 @@ import { rivalryTitle } from '@rackmates/core/rivalries/rivalry';
 import { MINUTE } from '@rackmates/core/time/spans';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useRivalryWords } from '../../../components/compete/useRivalryWords';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner';
 import { Button, Header, IconButton, useMenu } from '../../../components/ui';
+import { useIsOffline } from '../../../hooks/data/sync';
 import { useDisplay } from '../../../hooks/useDisplay';
 import { useNow } from '../../../hooks/useNow';
-import { themedStyles } from '../../../theme';
+import { column, space, themedStyles } from '../../../theme';
 import { useRivalryActions } from '../useRivalryActions';
 import { Standings } from './Standings';
 import { StandingsSheet } from './StandingsSheet';
 import { StateBanner } from './StateBanner';
 
-/** How many standings fit above a chat that is still worth reading. A banner takes the room of two. */
-function rowsThatFit(screenHeight: number, hasBanner: boolean) {
-  const rows = screenHeight >= 800 ? 5 : screenHeight >= 640 ? 3 : 2;
-  return hasBanner ? rows - 2 : rows;
+const TALL_SCREEN = 800;
+const SHORT_WINDOW = 480;
+
+/** How many standings fit above a chat that is still worth reading. */
+function rowsThatFit({ state }: Rivalry, screenHeight: number) {
+  const isTall = screenHeight >= TALL_SCREEN;
+  if (state === 'active') return isTall ? 5 : 3;
+  return state === 'ended' && isTall ? 4 : 0;
 }
 
 export function RivalryHeader({ rivalry }: { rivalry: Rivalry }) {
@@ -26,12 +32,14 @@ export function RivalryHeader({ rivalry }: { rivalry: Rivalry }) {
   const showMenu = useMenu();
   const { leave, cancel } = useRivalryActions(rivalry);
   const [showsEveryone, setShowsEveryone] = useState(false);
-  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
+  const { height } = useDisplay();
+  const isCramped = useKeyboardState(({ isVisible }) => isVisible) || height < SHORT_WINDOW;
+  const isOffline = useIsOffline();
   const timing = useRivalryWords(rivalry).timing(useNow(MINUTE));
   const { state, standings, myStatus } = rivalry;
-  const room = rowsThatFit(useDisplay().height, state !== 'active');
+  const room = rowsThatFit(rivalry, height);
   const title = rivalryTitle(rivalry);
-  const showsStandings = !isTyping && room >= 2 && (state === 'active' || state === 'ended');
+  const showsStandings = !isCramped && room > 0;
   const overflows = standings.length > room;
 
   const openMenu = () =>
@@ -54,24 +62,31 @@ export function RivalryHeader({ rivalry }: { rivalry: Rivalry }) {
   );
 
   return (
-    <Header tone="rivalry" title={title} subtitle={timing} actions={myStatus === 'joined' && menuButton}>
-      {!isTyping && state !== 'active' && <StateBanner rivalry={rivalry} />}
-      {showsStandings && <Standings rivalry={rivalry} most={overflows ? Math.max(2, room - 1) : room} />}
-      {showsStandings && overflows && (
-        <Button
-          small
-          look="secondary"
-          label={`See all ${standings.length}`}
-          style={styles.seeAll}
-          onPress={() => setShowsEveryone(true)}
-        />
+    <>
+      <Header tone="rivalry" title={title} subtitle={timing} actions={myStatus === 'joined' && menuButton}>
+        {!isCramped && myStatus === 'joined' && state !== 'active' && <StateBanner rivalry={rivalry} />}
+        {showsStandings && <Standings rivalry={rivalry} most={overflows ? room - 1 : room} />}
+        {showsStandings && overflows && (
+          <Button
+            small
+            look="secondary"
+            label={`See all ${standings.length}`}
+            style={styles.seeAll}
+            onPress={() => setShowsEveryone(true)}
+          />
+        )}
+      </Header>
+      {isOffline && !isCramped && (
+        <View style={styles.offline}>
+          <OfflineBanner />
+        </View>
       )}
-      <OfflineBanner />
       {showsEveryone && <StandingsSheet rivalry={rivalry} onClose={() => setShowsEveryone(false)} />}
-    </Header>
+    </>
   );
 }
 
 const styles = themedStyles((palette) => ({
+  offline: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
   seeAll: { backgroundColor: palette.shade },
 }));

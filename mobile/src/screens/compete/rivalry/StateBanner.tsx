@@ -10,6 +10,7 @@ import { NewRivalryButton } from '../NewRivalryButton';
 export function StateBanner({ rivalry }: { rivalry: Rivalry }) {
   const words = useRivalryWords(rivalry);
   const winners = leadersOf(rivalry.standings);
+  const winningScore = `${winners.length > 1 ? 'Winners' : 'Winner'} with ${words.score(winners[0]?.score ?? 0)}`;
   const hasEnded = rivalry.state === 'ended';
   return (
     <Appear key={rivalry.state} from="small" style={[styles.banner, hasEnded && styles.golden]}>
@@ -20,19 +21,12 @@ export function StateBanner({ rivalry }: { rivalry: Rivalry }) {
           <IconDisc icon={isOpen(rivalry) ? 'hourglass' : 'flag'} color="text" ground="veil" />
         )}
         <Column grow>
-          {hasEnded && (
-            <Text variant="overline" color="onRivalry">
-              {winners.length > 1 ? 'Winners' : 'Winner'}
-            </Text>
-          )}
           <Text variant={hasEnded ? 'cardTitle' : 'heading'} numberOfLines={3}>
             {words.headline()}
           </Text>
           {rivalry.state !== 'cancelled' && (
             <Text variant="secondary" color="onRivalry">
-              {hasEnded
-                ? words.score(winners[0]?.score ?? 0)
-                : `The first join starts it. Ends ${words.lastDay}.`}
+              {hasEnded ? winningScore : `The first join starts it. Ends ${words.lastDay}.`}
             </Text>
           )}
         </Column>

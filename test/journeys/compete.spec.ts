@@ -107,13 +107,13 @@ test('a free lifter joins from the badge, and chats offline on a small phone', a
   await expect.poll(async () => (await readRivalry(lou, id)).unread).toBe(0);
 
   await flip(page, { network: false });
+  await expect(shown(page, /^Offline/)).toBeVisible();
   // What a 320 × 568 phone has left above its keyboard.
   await page.setViewportSize({ width: 320, height: 310 });
   await field(page, 'Message').fill('Born ready');
   await expect(button(page, 'Send')).toBeInViewport({ ratio: 1 });
   await press(page, 'Send');
   await expect(shown(page, 'Sends when you’re back online')).toBeVisible();
-  await expect(shown(page, /^Offline/)).toBeVisible();
 
   await say(ines, id, 'Hello?');
   await flip(page, { network: true });

@@ -36,8 +36,11 @@ test('the sample crew', async ({ server, openApp }) => {
   await field(page, 'Message').fill('No signal down here');
   await press(page, 'Send');
   await shoot(page, 'compete-active-offline');
-  await press(page, 'Back');
-  await openSegment(page, 'Weekly board');
+  await page.reload();
+  await shown(page, 'Catch me if you can').waitFor();
+  await shown(page, 'No signal down here').waitFor();
+  await page.goto('/compete');
+  await button(page, /, You, /).waitFor();
   await shoot(page, 'compete-board-offline');
 });
 

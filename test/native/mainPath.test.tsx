@@ -16,4 +16,19 @@ test('a new lifter signs in, logs a PR, rests, finishes, and the workout reaches
   await type('Handle', 'noor');
   await press('Continue');
   expect(await screen.findByText('No workouts yet – start your first')).toBeOnTheScreen();
+
+  await press('Start workout', 'Add exercise');
+  await type('Search exercises', 'benhc');
+  await press('Bench Press', /^Add 1/);
+  await press('Set 1 weight', 'Key 6', 'Key 0', 'Set 1 reps', 'Key 5', 'Check set 1');
+  expect(await screen.findByText('PR')).toBeOnTheScreen();
+  expect(screen.getByRole('timer', { name: 'Rest' })).toHaveTextContent(/^[01]:\d\d$/);
+
+  await press('Finish');
+  expect(await screen.findByText('+76 XP')).toBeOnTheScreen();
+  const { api } = await routes.signUp('noor');
+  await waitFor(async () => {
+    const { workouts } = await api.call(syncRoutes.history, { query: {} });
+    expect(workouts).toMatchObject([{ state: 'finished', sets: [{ weightKg: 60, reps: 5, isPr: true }] }]);
+  });
 });

@@ -17,5 +17,5 @@ export interface ScreenEntry<Props> {
 }
 
 export type ScreenTable<Params> = {
-  [Name in keyof Params & keyof AllParams]?: ScreenEntry<ScreenProps<Name>>;
+  [Name in keyof Params & keyof AllParams]: ScreenEntry<ScreenProps<Name>>;
 };

@@ -25,7 +25,7 @@ const SCREENS = {
   EditProfile: 'Edit profile',
   SyncStatus: 'Sync',
   AddFriends: 'Add friends',
-  Contacts: 'From your contacts',
+  Contacts: 'Agree and find friends',
   Friends: /^\d friends$/,
   Lifter: /Recent PRs/,
   PostDetail: /^Comments/,

@@ -14,7 +14,7 @@ test('a new lifter signs in, logs a PR, rests, finishes, and the workout reaches
   await type('Code', routes.codeFor('noor@example.com'));
   await type('Display name', 'Noor');
   await type('Handle', 'noor');
-  await press('Continue');
+  await press('kg', 'Continue');
   expect(await screen.findByText('No workouts yet – start your first')).toBeOnTheScreen();
 
   await press('Start workout', 'Add exercise');

@@ -4,7 +4,7 @@ import { App } from '@rackmates/mobile/src/App';
 import { DeviceDatePicker } from '@rackmates/mobile/src/services/datePicker/DeviceDatePicker';
 import { createSignal } from '@rackmates/mobile/src/services/signals/signal';
 import { saveSession } from '@rackmates/mobile/src/storage/savedSession';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createMemoryKeyValue } from '../support/memoryKeyValue';
 
@@ -34,7 +34,10 @@ export async function renderApp({ adapter, apiUrl = 'https://rackmates.invalid' 
 }
 
 export async function press(...names) {
-  for (const name of names) fireEvent.press((await screen.findAllByLabelText(name))[0]);
+  for (const name of names) {
+    const [control] = await screen.findAllByLabelText(name);
+    await act(async () => fireEvent.press(control));
+  }
 }
 
 export const type = async (name, text) => fireEvent.changeText(await screen.findByLabelText(name), text);

@@ -6,12 +6,17 @@ import { useServices } from '../../hooks/useServices';
 export function useDeleteAccount() {
   const { mutateAsync, isPending, error } = useDeleteMe();
   const { signOut } = useSession();
-  const { photos } = useServices();
+  const { photos, files } = useServices();
   const calendar = useCalendar();
+
+  async function clearCaches() {
+    files.clearCache();
+    await photos.clearCache();
+  }
 
   async function clearDevice() {
     // A calendar or cache that fails must not keep the rest of the account on this phone.
-    await Promise.allSettled([calendar.write(null), photos.clearCache()]);
+    await Promise.allSettled([calendar.write(null), clearCaches()]);
     await signOut({ erase: true });
   }
 

@@ -1,3 +1,4 @@
+import { scheduledSessions } from '@rackmates/core/splits/schedule';
 import type { Split } from '@rackmates/core/splits/split';
 import { Notice } from '../../components/ui';
 import { formatCount } from '../../format/numbers';
@@ -7,8 +8,8 @@ import { useCalendarSwitch } from '../../hooks/splits/useCalendarSwitch';
 import { useServices } from '../../hooks/useServices';
 
 /** Whether a running schedule's sessions are in this device's calendar, and if not, why. */
-export function CalendarNotice({ split, sessionsAhead }: { split: Split; sessionsAhead: number }) {
-  const { calendar } = useServices();
+export function CalendarNotice({ split }: { split: Split }) {
+  const { calendar, now } = useServices();
   const { calendarSync } = usePreferences();
   const switchCalendar = useCalendarSwitch();
   const { data: status, error, refetch } = useCalendarStatus();
@@ -41,6 +42,7 @@ export function CalendarNotice({ split, sessionsAhead }: { split: Split; session
       />
     );
   }
+  const sessionsAhead = scheduledSessions(split).filter((session) => session.startsAt > now()).length;
   const missing = sessionsAhead - status.events;
   return missing > 0 ? (
     <Notice

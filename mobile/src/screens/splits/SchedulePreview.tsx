@@ -9,6 +9,7 @@ import {
   type Day,
   type DayRange,
 } from '@rackmates/core/time/day';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { weekdayName } from '../../components/splits/splitWords';
 import { Column, Row, Text } from '../../components/ui';
@@ -37,6 +38,25 @@ function monthLabel(week: Day[], range: DayRange) {
   return day && formatDay(day, 'shortMonth');
 }
 
+interface DayCellProps {
+  day: Day;
+  today: Day;
+  hasSession: boolean;
+}
+
+const DayCell = memo(function DayCell({ day, today, hasSession }: DayCellProps) {
+  const fill = day < today ? styles.past : styles.ahead;
+  return (
+    <Column grow centered>
+      <View style={[styles.day, hasSession && fill, day === today && styles.today]}>
+        <Text variant="caption" color={hasSession ? 'text' : 'muted'} tabular maxFontSizeMultiplier={1.2}>
+          {dateOf(day).getDate()}
+        </Text>
+      </View>
+    </Column>
+  );
+});
+
 /** The whole schedule at a glance, a row to a week. */
 export function SchedulePreview({ range, sessions, today }: SchedulePreviewProps) {
   const training = new Set(sessions.map((session) => session.day));
@@ -56,28 +76,13 @@ export function SchedulePreview({ range, sessions, today }: SchedulePreviewProps
           <Text variant="caption" color="premiumBright" maxFontSizeMultiplier={1} style={styles.month}>
             {monthLabel(week, range)}
           </Text>
-          {week.map((day) => (
-            <Column key={day} grow centered>
-              {isWithin(day, range) && (
-                <View
-                  style={[
-                    styles.day,
-                    training.has(day) && (day < today ? styles.past : styles.ahead),
-                    day === today && styles.today,
-                  ]}
-                >
-                  <Text
-                    variant="caption"
-                    color={training.has(day) ? 'text' : 'muted'}
-                    tabular
-                    maxFontSizeMultiplier={1.2}
-                  >
-                    {dateOf(day).getDate()}
-                  </Text>
-                </View>
-              )}
-            </Column>
-          ))}
+          {week.map((day) =>
+            isWithin(day, range) ? (
+              <DayCell key={day} day={day} today={today} hasSession={training.has(day)} />
+            ) : (
+              <Column key={day} grow />
+            ),
+          )}
         </Row>
       ))}
     </Column>

@@ -1,14 +1,20 @@
-import type { Split } from '@rackmates/core/splits/split';
+import type { SplitDay } from '@rackmates/core/splits/split';
+import { memo } from 'react';
 import { Button, Card, Column, Row, Text } from '../../components/ui';
 import { useExerciseLookup } from '../../hooks/data/account';
 import { useStartWorkout } from '../../hooks/workout/useStartWorkout';
 import { themedStyles } from '../../theme';
 import { DayHeading } from './DayHeading';
 
-export function SplitDays({ split, canStart }: { split: Split; canStart: boolean }) {
+interface SplitDaysProps {
+  days: SplitDay[];
+  canStart: boolean;
+}
+
+export const SplitDays = memo(function SplitDays({ days, canStart }: SplitDaysProps) {
   const exerciseOf = useExerciseLookup();
   const start = useStartWorkout();
-  return split.days.map((day) => (
+  return days.map((day) => (
     <Card key={day.id} gap="md">
       <DayHeading day={day}>
         {canStart && (
@@ -36,7 +42,7 @@ export function SplitDays({ split, canStart }: { split: Split; canStart: boolean
       </Column>
     </Card>
   ));
-}
+});
 
 const styles = themedStyles(() => ({
   place: { width: 46 },

@@ -1,56 +1,36 @@
-import { scheduledSessions, scheduleSplit, scheduleStatus } from '@rackmates/core/splits/schedule';
+import { scheduleSplit, scheduleStatus } from '@rackmates/core/splits/schedule';
 import type { Split } from '@rackmates/core/splits/split';
 import { dayOf } from '@rackmates/core/time/day';
 import { MINUTE } from '@rackmates/core/time/spans';
 import { useState } from 'react';
 import { OfflineBanner } from '../../components/sync/OfflineBanner';
-import {
-  Button,
-  EmptyState,
-  Header,
-  IconButton,
-  Notice,
-  Screen,
-  Scroll,
-  Skeleton,
-} from '../../components/ui';
+import { EmptyState, Header, IconButton, Screen, Scroll, Skeleton } from '../../components/ui';
 import { usePreferences, useSplits } from '../../hooks/data/account';
 import { useSyncStatus } from '../../hooks/data/sync';
 import { usePremium } from '../../hooks/premium/usePremium';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { space, themedStyles } from '../../theme';
-import { CalendarNotice } from './CalendarNotice';
 import { LapseNotice } from './LapseNotice';
+import { ScheduleAction } from './ScheduleAction';
 import { ScheduleCard } from './ScheduleCard';
 import { summariseSplit } from './SplitCard';
 import { SplitDays } from './SplitDays';
-import { useScheduling } from './useScheduling';
 import { useSplitMenu } from './useSplitMenu';
 import { WeekDots } from './WeekDots';
-
-const ACTIONS = {
-  unscheduled: 'Schedule',
-  over: 'Schedule',
-  running: 'Schedule again',
-  lastWeek: 'Extend schedule',
-};
 
 function SplitDetail({ split }: { split: Split }) {
   const { isPremium } = usePremium();
   const { activeSplitId, calendarSync } = usePreferences();
   const isActive = activeSplitId === split.id;
   const openMenu = useSplitMenu(split, isActive);
-  const { schedule, isBusy } = useScheduling(split);
   const [timeOfDay = split.timeOfDay, setTimeOfDay] = useState<number>();
   const now = useNow(MINUTE);
   const today = dayOf(now);
 
   const awaitsCalendar = calendarSync && split.calendarDeviceId === null;
   const stage = isActive && !awaitsCalendar ? scheduleStatus(split, today).stage : 'unscheduled';
-  const isRunning = stage === 'running' || stage === 'lastWeek';
   const isSettled = stage === 'running' && timeOfDay === split.timeOfDay;
-  const sessionsAhead = scheduledSessions(split).filter((session) => session.startsAt > now).length;
 
   const header = (
     <Header
@@ -64,19 +44,7 @@ function SplitDetail({ split }: { split: Split }) {
       <WeekDots days={split.days} />
     </Header>
   );
-  const footer = (
-    <>
-      {isBusy && <Notice icon="calendar" message="Filling your calendar…" />}
-      {!isBusy && isRunning && <CalendarNotice split={split} sessionsAhead={sessionsAhead} />}
-      <Button
-        label={ACTIONS[stage]}
-        look={isSettled ? 'secondary' : 'primary'}
-        icon={isPremium ? 'calendar' : 'lock-closed'}
-        busy={isBusy}
-        onPress={() => schedule(timeOfDay)}
-      />
-    </>
-  );
+  const footer = <ScheduleAction split={split} stage={stage} timeOfDay={timeOfDay} isSettled={isSettled} />;
 
   return (
     <Screen header={header} footer={footer}>
@@ -87,7 +55,7 @@ function SplitDetail({ split }: { split: Split }) {
           today={today}
           onTimeChange={setTimeOfDay}
         />
-        <SplitDays split={split} canStart={isPremium || isRunning} />
+        <SplitDays days={split.days} canStart={isPremium} />
       </Scroll>
     </Screen>
   );

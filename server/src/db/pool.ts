@@ -15,6 +15,8 @@ export function openPool(databaseUrl: string, size: number, onLost: (error: Erro
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // Frees the row locks of a process that vanished without closing its connections.
     idle_in_transaction_session_timeout: 30 * SECOND,
+    // The default cost is a spinning disk's, and with it a board of 200 friends scans every user.
+    options: '-c random_page_cost=1.1 -c jit=off',
   });
   const lent = new WeakSet<PoolClient>();
   pool.on('acquire', (client) => lent.add(client));

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { chunksWithExercise } from '../../store/history/chunks';
 import { loadAround, loadWorkouts } from '../../store/history/loading';
-import { findWorkout, joinChunks, selectIndex, sessionsOf } from '../../store/history/selectors';
+import { findWorkout, selectIndex, sessionsOf } from '../../store/history/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { useChunks } from './useChunks';
 import { useStored } from './useStored';
 
 /** Its data is null when there is no such workout, as after a deletion on another phone. */
@@ -16,12 +17,9 @@ export function useWorkout(id: string) {
 /** The last times that an exercise was trained, newest first. */
 export function useExerciseSessions(exerciseId: string, limit = Infinity) {
   const index = useAppSelector(selectIndex);
-  const loaded = useAppSelector((state) => state.history.workouts);
   const chunks = useMemo(() => chunksWithExercise(index, exerciseId, limit), [index, exerciseId, limit]);
-  const sessions = useMemo(() => {
-    const workouts = joinChunks(loaded, chunks);
-    return workouts && sessionsOf(workouts, exerciseId, limit);
-  }, [loaded, chunks, exerciseId, limit]);
+  const { items, isWhole } = useChunks(chunks, (history) => history.workouts);
+  const sessions = useMemo(() => sessionsOf(items, exerciseId, limit), [items, exerciseId, limit]);
   const load = useMemo(() => loadWorkouts(chunks), [chunks]);
-  return useStored(sessions, load);
+  return useStored(isWhole ? sessions : undefined, load);
 }

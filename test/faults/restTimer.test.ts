@@ -29,6 +29,7 @@ const test = base.extend({
       restSound: { play: () => felt.push('chime') },
     });
     screen.log(60, 5);
+    await wait(0);
     async function alerts() {
       await wait(0);
       return notificationCentre.get().notices.map(({ at, body }) => ({ after: (at - start) / SECOND, body }));

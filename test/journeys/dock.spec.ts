@@ -88,7 +88,7 @@ test('a bounced tap logs one set, no key moves, and the set can be unchecked in 
   await press(page, 'Weight 82.5 kg');
   const bench = exerciseCard(page, 'Bench Press');
   await expect(button(bench, /weight$/)).toHaveText(['82.5', '82.5', '82.5']);
-  await button(bench, 'Copy last time, 80 × 8').last().click();
+  await button(bench, 'Last time 80 × 8').last().click();
   await expect(button(bench, /weight$/)).toHaveText(['82.5', '82.5', '80']);
 
   await press(page, 'Fold dock', '+15 seconds', 'Start rest');

@@ -4,7 +4,7 @@ import { accountOnServer } from '../support/accountOnServer';
 import { readDevState } from '../support/devControls';
 import { pastWorkout, straightSets } from '../support/pastWorkout';
 import { button, expect, openTab, press, shown, test } from './fixtures';
-import { exerciseCard, finishWorkout, logSet, restTimer, startWorkout, typeInto } from './steps/logging';
+import { exerciseCard, finishWorkout, restTimer, startWorkout, typeInto } from './steps/logging';
 
 test('acceptance 2: a first Bench Press set of 5 × 60 kg shows a PR badge and starts the rest at 90 s', async ({
   openApp,

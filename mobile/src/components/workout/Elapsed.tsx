@@ -1,8 +1,12 @@
 import { SECOND } from '@rackmates/core/time/spans';
 import { formatClock } from '../../format/durations';
 import { useTick } from '../../hooks/workout/useTick';
+import { useAppSelector } from '../../store/hooks';
+import { selectDraft, selectRest } from '../../store/live/selectors';
 
-/** A running clock that goes inside a `Text` and redraws nothing around it. */
-export function Elapsed({ since }: { since: number }) {
-  return formatClock((useTick(since) - since) / SECOND);
+/** Elapsed time of the live workout, as a child of `Text`. Ticks in phase with the rest timer, so both render in one frame. */
+export function Elapsed() {
+  const startedAt = useAppSelector((state) => selectDraft(state)?.startedAt ?? 0);
+  const tickOrigin = useAppSelector((state) => selectRest(state)?.endsAt) ?? startedAt;
+  return formatClock((useTick(tickOrigin) - startedAt) / SECOND);
 }

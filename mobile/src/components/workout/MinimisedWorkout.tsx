@@ -39,7 +39,7 @@ function Banner() {
             </Text>
             <Text variant="heading" tabular>
               {' · '}
-              <Elapsed since={editor.draft.startedAt} />
+              <Elapsed />
             </Text>
           </View>
           <Text variant="secondary" numberOfLines={1}>

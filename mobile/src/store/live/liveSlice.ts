@@ -4,9 +4,11 @@ import { editorReducer, edits } from './editorSlice';
 
 export const { syncedSetsReceived, workoutEndedElsewhere } = edits;
 
+const initialState: PastSessions = {};
+
 const past = createSlice({
   name: 'livePast',
-  initialState: {} as PastSessions,
+  initialState,
   reducers: {
     pastLoaded: (state, action: PayloadAction<PastSessions>) => void Object.assign(state, action.payload),
   },

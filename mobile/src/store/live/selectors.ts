@@ -1,5 +1,6 @@
+import type { Editor } from '@rackmates/core/live/editor';
 import { currentSpot } from '@rackmates/core/live/order';
-import { createSelector } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { selectExerciseLookup, selectExerciseSettings, selectPreferences } from '../account/selectors';
 import type { RootState } from '../store';
 
@@ -11,10 +12,11 @@ export const selectRest = (state: RootState) => state.live.editor?.rest ?? null;
 
 export const selectPast = (state: RootState) => state.live.past;
 
-export const selectSpot = createSelector(
-  [selectDraft, (state: RootState) => state.live.editor?.cursor ?? null],
-  (draft, cursor) => draft && currentSpot(draft, cursor),
+export const selectEditorSpot = weakMapMemoize(
+  (editor: Editor | null) => editor && currentSpot(editor.draft, editor.cursor),
 );
+
+export const selectSpot = (state: RootState) => selectEditorSpot(selectEditor(state));
 
 export function selectCurrentExerciseName(state: RootState): string | null {
   const spot = selectSpot(state);

@@ -6,7 +6,7 @@ import { Button, Header, Text } from '../../../components/ui';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { themedStyles } from '../../../theme';
 import { AddExerciseButton } from '../editor/AddExerciseButton';
-import { EditorContext } from '../editor/editorContext';
+import { EditorProvider } from '../editor/editorContext';
 import { ExerciseList } from '../editor/ExerciseList';
 import { WorkoutNote } from '../editor/WorkoutNote';
 import { Keypad } from '../keypad/Keypad';
@@ -15,13 +15,13 @@ import { usePastEditor } from './usePastEditor';
 import { useSaveEdit } from './useSaveEdit';
 
 export function WorkoutEdit({ workout, onDone }: { workout: Workout; onDone: () => void }) {
-  const { base, draft, typing, controls, isChanged } = usePastEditor(workout);
+  const { base, draft, store, controls, isChanged } = usePastEditor(workout);
   const allowLeaving = useLeaveGuard(isChanged);
   const remove = useDeleteWorkout(workout);
   const save = useSaveEdit(base, controls, { onSaved: onDone, onEmptied: () => remove(allowLeaving) });
   const homeBar = { marginBottom: useSafeAreaInsets().bottom };
   return (
-    <EditorContext value={controls}>
+    <EditorProvider store={store} controls={controls}>
       <View style={styles.screen}>
         <Header
           tone="logged"
@@ -31,16 +31,16 @@ export function WorkoutEdit({ workout, onDone }: { workout: Workout; onDone: () 
           onLeave={isChanged ? undefined : onDone}
           actions={<Button small look="light" label="Save" onPress={save} />}
         />
-        <ExerciseList draft={draft} typing={typing}>
+        <ExerciseList isLive={false}>
           <AddExerciseButton isFirst={false} />
-          <WorkoutNote note={draft.note} />
+          <WorkoutNote />
           <Text variant="secondary" color="muted" centered style={homeBar}>
             An edit can raise a record, but never lowers one.
           </Text>
         </ExerciseList>
-        {typing && <Keypad draft={draft} typing={typing} hasRepKeys={false} />}
+        <Keypad hasRepKeys={false} />
       </View>
-    </EditorContext>
+    </EditorProvider>
   );
 }
 

@@ -10,23 +10,22 @@ import type { EditorControls } from '../editor/editorContext';
 function startEditing(opened: Editor) {
   const store = configureStore({ reducer: editorReducer, preloadedState: opened, devTools: false });
   const controls: EditorControls = {
-    current: () => store.getState(),
+    getEditor: () => store.getState(),
     send(edit) {
       store.dispatch(edit);
       return Promise.resolve(true);
     },
   };
   const subscribe = (listener: () => void) => store.subscribe(listener);
-  return { opened, controls, subscribe };
+  return { store, controls, subscribe };
 }
 
 /** A past workout is edited in a store of its own, so nothing counts until Save and a live workout is left alone. */
 export function usePastEditor(workout: Workout) {
   const exerciseOf = useExerciseLookup();
   const [base] = useState(workout);
-  const [{ opened, controls, subscribe }] = useState(() =>
-    startEditing(openEditor(fromWorkout(base, exerciseOf))),
-  );
-  const { draft, typing } = useSyncExternalStore(subscribe, controls.current) ?? opened;
-  return { base, draft, typing, controls, isChanged: draft !== opened.draft || Boolean(typing?.text) };
+  const [opened] = useState(() => openEditor(fromWorkout(base, exerciseOf)));
+  const [{ store, controls, subscribe }] = useState(() => startEditing(opened));
+  const { draft, typing } = useSyncExternalStore(subscribe, controls.getEditor) ?? opened;
+  return { base, draft, store, controls, isChanged: draft !== opened.draft || Boolean(typing?.text) };
 }

@@ -20,7 +20,7 @@ interface Outcomes {
 
 export function useSaveEdit(
   base: Workout,
-  { current, send }: EditorControls,
+  { getEditor, send }: EditorControls,
   { onSaved, onEmptied }: Outcomes,
 ) {
   const dispatch = useAppDispatch();
@@ -28,7 +28,7 @@ export function useSaveEdit(
   const askAbout = useSlipQuestion();
   const toast = useToast();
   return async function save() {
-    const editor = (await send(edits.typingDone())) && current();
+    const editor = (await send(edits.typingDone())) && getEditor();
     if (!editor || editor.typing) return;
     for (const row of rowsOf(editor.draft)) {
       const field = emptyField(row);

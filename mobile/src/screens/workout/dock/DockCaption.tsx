@@ -25,9 +25,9 @@ const QUIET = { color: 'muted', ground: 'clear' } as const;
 const LINE = { centered: true, numberOfLines: 1, maxFontSizeMultiplier: CELL_TEXT_SCALE };
 
 const UndoButton = memo(function UndoButton({ disabled }: { disabled: boolean }) {
-  const { current, send } = useEditor();
+  const { getEditor, send } = useEditor();
   function undo() {
-    const draft = current()?.draft;
+    const draft = getEditor()?.draft;
     const last = draft && lastLogged(draft);
     return last && send(edits.rowUnchecked(last.row.id));
   }

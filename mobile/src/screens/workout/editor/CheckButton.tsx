@@ -5,8 +5,7 @@ import { edits } from '../../../store/live/editorSlice';
 import { radius, themedStyles, TOUCH_TARGET } from '../../../theme';
 import { columns } from './columns';
 import { useEditor } from './editorContext';
-
-export type RowStatus = 'waiting' | 'current' | 'done' | 'record';
+import type { RowStatus } from './editorSelectors';
 
 const INK = { waiting: 'muted', current: 'text', done: 'onLight', record: 'onLight' } as const;
 

@@ -1,44 +1,55 @@
-import type { Block } from '@rackmates/core/live/draft';
 import type { Editor } from '@rackmates/core/live/editor';
-import { applyTyping } from '@rackmates/core/live/typing';
 import { useEffect, useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useUnit } from '../../../hooks/data/account';
+import { selectEditorSpot } from '../../../store/live/selectors';
 import { column, space, themedStyles } from '../../../theme';
 import { EditorSheet } from '../sheets/EditorSheet';
+import { useEditorSelector } from './editorContext';
 import { ExerciseCard } from './ExerciseCard';
 import { ListContext, type ListControls, type SheetRequest } from './listContext';
 import { useListScroll } from './useListScroll';
+import { selectEditorTyping, useOutline } from './editorSelectors';
 
 export interface ListHandle extends Pick<ListControls, 'openSheet'> {
   bringToTop: (blockId: string) => void;
 }
 
-interface ExerciseListProps extends Pick<Editor, 'draft' | 'typing'> {
-  currentRowId?: string;
+interface ExerciseListProps {
+  isLive: boolean;
   ref?: Ref<ListHandle>;
   /** Goes under the last exercise. */
   children: ReactNode;
 }
 
-const holds = (block: Block, rowId: string | undefined) => block.rows.some(({ id }) => id === rowId);
+function selectActiveRowId(editor: Editor | null) {
+  if (editor?.typing) return editor.typing.rowId;
+  return editor?.draft.state === 'live' ? (selectEditorSpot(editor)?.row?.id ?? editor.cursor) : null;
+}
 
-export function ExerciseList({ draft, typing, currentRowId, ref, children }: ExerciseListProps) {
+interface ActiveRowScrollerProps {
+  height: number;
+  keepInView: (rowId: string, height: number) => void;
+}
+
+/** Also depends on `typing`, because a validation message increases the row's height. */
+function ActiveRowScroller({ height, keepInView }: ActiveRowScrollerProps) {
+  const typing = useEditorSelector(selectEditorTyping);
+  const rowId = useEditorSelector(selectActiveRowId);
+  useEffect(() => {
+    if (rowId && height > 0) keepInView(rowId, height);
+  }, [rowId, typing, height, keepInView]);
+  return null;
+}
+
+export function ExerciseList({ isLive, ref, children }: ExerciseListProps) {
   const unit = useUnit();
+  const blocks = useOutline();
   const { scrollRef, contentRef, anchors, onScroll, bringToTop, keepInView } = useListScroll();
   const [height, setHeight] = useState(0);
   const [sheet, openSheet] = useState<SheetRequest | null>(null);
   const list = useMemo(() => ({ openSheet, anchors }), [anchors]);
   useImperativeHandle(ref, () => ({ openSheet, bringToTop }), [bringToTop]);
-
-  // The rows below follow a weight as it is typed.
-  const typed = applyTyping(draft, typing);
-  const hasMessage = typed === null || typing?.refused;
-  const rowInUse = typing?.rowId ?? currentRowId;
-  useEffect(() => {
-    if (rowInUse && height > 0) keepInView(rowInUse, height);
-  }, [rowInUse, hasMessage, height, keepInView]);
-
   return (
     <ListContext value={list}>
       <ScrollView
@@ -47,26 +58,22 @@ export function ExerciseList({ draft, typing, currentRowId, ref, children }: Exe
         scrollEventThrottle={50}
         onScroll={onScroll}
         onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+        style={styles.list}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          {(typed ?? draft).blocks.map((block) => (
-            <ExerciseCard
-              key={block.id}
-              block={block}
-              unit={unit}
-              isLive={draft.state === 'live'}
-              currentRowId={currentRowId && holds(block, currentRowId) ? currentRowId : null}
-              typing={holds(block, typing?.rowId) ? typing : null}
-            />
+          {blocks.map((block) => (
+            <ExerciseCard key={block.id} block={block} unit={unit} isLive={isLive} />
           ))}
           {children}
         </View>
       </ScrollView>
-      {sheet && <EditorSheet sheet={sheet} draft={draft} onClose={() => openSheet(null)} />}
+      <ActiveRowScroller height={height} keepInView={keepInView} />
+      {sheet && <EditorSheet sheet={sheet} onClose={() => openSheet(null)} />}
     </ListContext>
   );
 }
 
-const styles = themedStyles(() => ({
+const styles = themedStyles((palette) => ({
+  list: { flex: 1, backgroundColor: palette.page },
   content: { ...column, gap: space.md, padding: space.md },
 }));

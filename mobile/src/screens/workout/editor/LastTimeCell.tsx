@@ -1,4 +1,4 @@
-import type { Effort } from '@rackmates/core/live/draft';
+import { findRow, isOpen, type Effort } from '@rackmates/core/live/draft';
 import type { Unit } from '@rackmates/core/weights/units';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -8,46 +8,41 @@ import { edits } from '../../../store/live/editorSlice';
 import { themedStyles, TOUCH_TARGET } from '../../../theme';
 import { CELL_TEXT_SCALE, columns } from './columns';
 import { useEditor } from './editorContext';
+import { useList } from './listContext';
 
 interface LastTimeCellProps {
   rowId: string;
   lastTime: Effort | null;
   unit: Unit;
-  /** A stray tap must not rewrite a set that is logged. */
-  canCopy: boolean;
   isPr: boolean;
 }
 
-export const LastTimeCell = memo(function LastTimeCell({
-  rowId,
-  lastTime,
-  unit,
-  canCopy,
-  isPr,
-}: LastTimeCellProps) {
-  const { send } = useEditor();
-  const words = lastTime && formatEffort(lastTime, unit);
-  const text = words && (
-    <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={CELL_TEXT_SCALE} style={styles.text}>
-      {words}
-    </Text>
-  );
-  if (lastTime && canCopy) {
-    return (
-      <Tap
-        label={`Copy last time, ${words}`}
-        style={[columns.lastTime, styles.cell]}
-        onPress={() => send(edits.rowFilled({ rowId, ...lastTime }))}
-      >
-        {text}
-      </Tap>
-    );
+export const LastTimeCell = memo(function LastTimeCell({ rowId, lastTime, unit, isPr }: LastTimeCellProps) {
+  const { getEditor, send } = useEditor();
+  const { openSheet } = useList();
+  const badge = isPr && <RecordPill text="PR" />;
+  if (!lastTime) return <View style={[columns.lastTime, styles.cell]}>{badge}</View>;
+
+  // An accidental tap must not overwrite a completed set, so on those rows it opens the history sheet.
+  function handlePress() {
+    const draft = getEditor()?.draft;
+    const location = draft && findRow(draft, rowId);
+    if (location && !isOpen(location.row))
+      return openSheet({ kind: 'history', exerciseId: location.block.exerciseId });
+    return send(edits.rowFilled({ rowId, ...lastTime }));
   }
+  const effortText = formatEffort(lastTime, unit);
   return (
-    <View style={[columns.lastTime, styles.cell]}>
-      {text}
-      {isPr && <RecordPill text="PR" />}
-    </View>
+    <Tap
+      label={`${isPr ? 'PR. ' : ''}Last time ${effortText}`}
+      style={[columns.lastTime, styles.cell]}
+      onPress={handlePress}
+    >
+      <Text color="muted" numberOfLines={1} maxFontSizeMultiplier={CELL_TEXT_SCALE} style={styles.text}>
+        {effortText}
+      </Text>
+      {badge}
+    </Tap>
   );
 });
 

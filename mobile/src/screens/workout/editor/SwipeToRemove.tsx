@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -9,9 +9,15 @@ import { space, themedStyles } from '../../../theme';
 const STARTS_AT = 16;
 const REMOVES_AT = 110;
 
-export function SwipeToRemove({ onRemove, children }: { onRemove: () => void; children: ReactNode }) {
+interface SwipeToRemoveProps {
+  ref: Ref<View>;
+  onRemove: () => void;
+  children: ReactNode;
+}
+
+export function SwipeToRemove({ ref, onRemove, children }: SwipeToRemoveProps) {
   const offset = useSharedValue(0);
-  // Most rows are never swiped, so what a swipe uncovers is not drawn until one is.
+  // Most rows are never swiped, so the transform and the delete background mount on the first swipe.
   const [wasSwiped, setWasSwiped] = useState(false);
   const swipe = useMemo(
     () =>
@@ -29,7 +35,7 @@ export function SwipeToRemove({ onRemove, children }: { onRemove: () => void; ch
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Animated.View style={slide}>
+      <Animated.View ref={ref} style={wasSwiped ? slide : undefined}>
         {children}
         {wasSwiped && (
           <View aria-hidden style={styles.beyond}>

@@ -1,7 +1,9 @@
 import { Card, ListRow } from '../../../components/ui';
+import { useEditorSelector } from './editorContext';
 import { useList } from './listContext';
 
-export function WorkoutNote({ note }: { note: string }) {
+export function WorkoutNote() {
+  const note = useEditorSelector((editor) => editor?.draft.note);
   const { openSheet } = useList();
   return (
     <Card flush>

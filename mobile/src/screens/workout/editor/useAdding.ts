@@ -10,20 +10,20 @@ import { selectPast } from '../../../store/live/selectors';
 import { useEditor } from './editorContext';
 
 export function useAdding() {
-  const { current, send } = useEditor();
+  const { getEditor, send } = useEditor();
   const store = useAppStore();
   const { newId } = useServices();
   const toast = useToast();
   return useMemo(() => {
     /** Sends an edit that adds this many rows, if the workout has room for them. */
     function add(rows: number, edit: Edit) {
-      const draft = current()?.draft;
+      const draft = getEditor()?.draft;
       if (draft && rowsOf(draft).length + rows <= MAX_SETS_PER_WORKOUT) return void send(edit);
       toast({ kind: 'error', message: `A workout holds up to ${MAX_SETS_PER_WORKOUT} sets.` });
     }
 
     function addSet(blockId: string): string {
-      const block = current()?.draft.blocks.find(({ id }) => id === blockId);
+      const block = getEditor()?.draft.blocks.find(({ id }) => id === blockId);
       const latest = block && selectPast(store.getState())[block.exerciseId]?.[0];
       const lastTime = block ? lastTimeAt(block.rows, block.rows.length, latest) : null;
       const rowId = newId();
@@ -32,5 +32,5 @@ export function useAdding() {
     }
 
     return { add, addSet };
-  }, [current, send, store, newId, toast]);
+  }, [getEditor, send, store, newId, toast]);
 }

@@ -14,7 +14,7 @@ import { useList } from './listContext';
 import { useAdding } from './useAdding';
 
 export function useExerciseMenu(blockId: string, exercise: Exercise) {
-  const { current, send } = useEditor();
+  const { getEditor, send } = useEditor();
   const { openSheet } = useList();
   const { add } = useAdding();
   const { newId } = useServices();
@@ -47,7 +47,7 @@ export function useExerciseMenu(blockId: string, exercise: Exercise) {
   }
 
   return async function openMenu() {
-    const draft = (await send(edits.keypadDismissed())) && current()?.draft;
+    const draft = (await send(edits.keypadDismissed())) && getEditor()?.draft;
     const block = draft && draft.blocks.find(({ id }) => id === blockId);
     if (!block) return;
     const { superset, exerciseId } = block;

@@ -22,7 +22,7 @@ export function useListScroll() {
       if (content) anchors.get(id)?.measureLayout(content, (_left, top, _width, height) => then(top, height));
     }
     return {
-      onScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
+      onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => {
         offset.current = event.nativeEvent.contentOffset.y;
       },
       bringToTop: (id: string) => measure(id, (top) => scrollTo(top - space.md)),

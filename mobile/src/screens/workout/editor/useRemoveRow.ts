@@ -6,11 +6,11 @@ import { edits } from '../../../store/live/editorSlice';
 import { useEditor } from './editorContext';
 
 export function useRemoveRow(rowId: string): () => void {
-  const { current, send } = useEditor();
+  const { getEditor, send } = useEditor();
   const toast = useToast();
   return useCallback(() => {
     async function remove() {
-      const draft = (await send(edits.keypadDismissed())) && current()?.draft;
+      const draft = (await send(edits.keypadDismissed())) && getEditor()?.draft;
       const place = draft && findRow(draft, rowId);
       if (!place) return;
       const { block, row } = place;
@@ -19,5 +19,5 @@ export function useRemoveRow(rowId: string): () => void {
       toast({ message: `${spotName(place)} removed`, action: { label: 'Undo', onPress: () => send(undo) } });
     }
     void remove();
-  }, [rowId, current, send, toast]);
+  }, [rowId, getEditor, send, toast]);
 }

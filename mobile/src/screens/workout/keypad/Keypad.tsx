@@ -1,5 +1,5 @@
-import { findRow, type Draft, type Place } from '@rackmates/core/live/draft';
-import { applyTyping, stepOf, type Typing } from '@rackmates/core/live/typing';
+import type { Place } from '@rackmates/core/live/draft';
+import { stepOf, type Typing } from '@rackmates/core/live/typing';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/ui';
@@ -7,7 +7,8 @@ import { decimalMark, formatEntry } from '../../../format/sets';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { edits } from '../../../store/live/editorSlice';
 import { themedStyles } from '../../../theme';
-import { useEditor } from '../editor/editorContext';
+import { useEditor, useEditorSelector } from '../editor/editorContext';
+import { selectTypingTarget, selectEditorTyping } from '../editor/editorSelectors';
 import { HardwareKeys } from './HardwareKeys';
 import { Key } from './Key';
 import { KeypadHeading } from './KeypadHeading';
@@ -15,8 +16,6 @@ import { keyRows, Tray, useIsShortScreen } from './Tray';
 import { useKeypadCommands } from './useKeypadCommands';
 
 interface KeypadProps {
-  draft: Draft;
-  typing: Typing;
   /** Whether the dock's rep keys are there for Next to go to. */
   hasRepKeys: boolean;
 }
@@ -34,9 +33,9 @@ const Characters = memo(function Characters({ of, disabled }: { of: string; disa
   ));
 });
 
-function OpenKeypad({ draft, typing, hasRepKeys, place }: KeypadProps & { place: Place }) {
+function OpenKeypad({ typing, hasRepKeys, place }: KeypadProps & { typing: Typing; place: Place }) {
   const { send } = useEditor();
-  const { next, done, enter } = useKeypadCommands(draft, place.row, typing, hasRepKeys);
+  const { next, done, enter } = useKeypadCommands(place.row, typing, hasRepKeys);
   const dismiss = () => void send(edits.keypadDismissed());
   useBackButton(dismiss);
   const row = [keyRows.row, !useIsShortScreen() && styles.tall];
@@ -85,9 +84,8 @@ function OpenKeypad({ draft, typing, hasRepKeys, place }: KeypadProps & { place:
 
 /** Our own keys, so that the system keyboard never covers a set. */
 export function Keypad(props: KeypadProps) {
-  const { draft, typing } = props;
-  const place = findRow(applyTyping(draft, typing) ?? draft, typing.rowId);
-  return place ? <OpenKeypad place={place} {...props} /> : null;
+  const [typing, place] = [useEditorSelector(selectEditorTyping), useEditorSelector(selectTypingTarget)];
+  return typing && place && <OpenKeypad typing={typing} place={place} {...props} />;
 }
 
 const styles = themedStyles(() => ({

@@ -1,19 +1,23 @@
-import { isOpen, type Block } from '@rackmates/core/live/draft';
+import { isOpen } from '@rackmates/core/live/draft';
+import type { Editor } from '@rackmates/core/live/editor';
 import { memo, useEffect, useRef, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Tap, Text } from '../../../components/ui';
 import { useExerciseLookup } from '../../../hooks/data/account';
 import { useDisplay } from '../../../hooks/useDisplay';
-import { radius, space, themedStyles, TOUCH_TARGET } from '../../../theme';
+import { edits } from '../../../store/live/editorSlice';
+import { selectEditorSpot } from '../../../store/live/selectors';
+import { column, radius, space, themedStyles, TOUCH_TARGET } from '../../../theme';
+import { useEditor, useEditorSelector } from '../editor/editorContext';
+import { useOutline, type BlockOutline } from '../editor/editorSelectors';
 
 interface ExerciseStripProps {
-  blocks: Block[];
-  currentBlockId: string | undefined;
-  onChoose: (block: Block) => void;
+  onChoose: (blockId: string) => void;
 }
 
-interface ExerciseChipProps extends Pick<ExerciseStripProps, 'onChoose'> {
-  block: Block;
+interface ExerciseChipProps extends ExerciseStripProps {
+  block: BlockOutline;
+  name: string;
   /** Given to the current exercise's chip. */
   currentRef: Ref<View> | undefined;
 }
@@ -21,16 +25,21 @@ interface ExerciseChipProps extends Pick<ExerciseStripProps, 'onChoose'> {
 /** How much of the chip before the current one stays in sight. */
 const PEEK = 72;
 
-const ExerciseChip = memo(function ExerciseChip({ block, currentRef, onChoose }: ExerciseChipProps) {
-  const { name } = useExerciseLookup()(block.exerciseId);
-  const [done, planned] = [block.rows.filter((row) => !isOpen(row)).length, block.rows.length];
+const selectOpenRows = (editor: Editor | null, blockId: string) =>
+  editor?.draft.blocks.find(({ id }) => id === blockId)?.rows.filter(isOpen) ?? [];
+
+const ExerciseChip = memo(function ExerciseChip({ block, name, currentRef, onChoose }: ExerciseChipProps) {
+  const { getEditor, send } = useEditor();
+  const planned = block.rowIds.length;
+  const done = planned - useEditorSelector((editor) => selectOpenRows(editor, block.id).length);
   const color = currentRef ? 'onLight' : 'text';
+  function selectExercise() {
+    const [next] = selectOpenRows(getEditor(), block.id);
+    if (next) void send(edits.rowChosen(next.id));
+    onChoose(block.id);
+  }
   return (
-    <Tap
-      label={`Go to ${name}, ${done} of ${planned} sets`}
-      style={styles.target}
-      onPress={() => onChoose(block)}
-    >
+    <Tap label={`Go to ${name}, ${done} of ${planned} sets`} style={styles.target} onPress={selectExercise}>
       <View ref={currentRef} style={[styles.chip, currentRef && styles.current]}>
         <Text variant="label" color={color} numberOfLines={1} style={styles.name}>
           {name}
@@ -43,30 +52,35 @@ const ExerciseChip = memo(function ExerciseChip({ block, currentRef, onChoose }:
   );
 });
 
-export function ExerciseStrip({ blocks, currentBlockId, onChoose }: ExerciseStripProps) {
+export function ExerciseStrip({ onChoose }: ExerciseStripProps) {
+  const blocks = useOutline();
+  const currentId = useEditorSelector((editor) => selectEditorSpot(editor)?.block.id);
+  const exerciseOf = useExerciseLookup();
   const { reducedMotion } = useDisplay();
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const current = useRef<View>(null);
+  const currentChip = useRef<View>(null);
   useEffect(() => {
     if (!content.current) return;
-    current.current?.measureLayout(content.current, (left) =>
+    currentChip.current?.measureLayout(content.current, (left) =>
       scroll.current?.scrollTo({ x: Math.max(0, left - PEEK), animated: !reducedMotion }),
     );
-  }, [currentBlockId, reducedMotion]);
+  }, [currentId, reducedMotion]);
   return (
     <ScrollView
       ref={scroll}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
+      style={column}
     >
       <View ref={content} collapsable={false} style={styles.chips}>
         {blocks.map((block) => (
           <ExerciseChip
             key={block.id}
             block={block}
-            currentRef={block.id === currentBlockId ? current : undefined}
+            name={exerciseOf(block.exerciseId).name}
+            currentRef={block.id === currentId ? currentChip : undefined}
             onChoose={onChoose}
           />
         ))}

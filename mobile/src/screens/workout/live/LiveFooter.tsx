@@ -1,10 +1,11 @@
-import { memo } from 'react';
 import { Button, EmptyState } from '../../../components/ui';
 import { AddExerciseButton } from '../editor/AddExerciseButton';
+import { useOutline } from '../editor/editorSelectors';
 import { WorkoutNote } from '../editor/WorkoutNote';
 import { useEnding } from './useEnding';
 
-export const LiveFooter = memo(function LiveFooter({ isEmpty, note }: { isEmpty: boolean; note: string }) {
+export function LiveFooter() {
+  const isEmpty = useOutline().length === 0;
   const { discard } = useEnding();
   return (
     <>
@@ -16,8 +17,8 @@ export const LiveFooter = memo(function LiveFooter({ isEmpty, note }: { isEmpty:
         />
       )}
       <AddExerciseButton isFirst={isEmpty} />
-      {!isEmpty && <WorkoutNote note={note} />}
+      {!isEmpty && <WorkoutNote />}
       <Button small look="dangerLink" label="Discard workout" onPress={discard} />
     </>
   );
-});
+}

@@ -1,9 +1,9 @@
 import { toWorkout } from '@rackmates/core/live/conversion';
-import { rowsOf, type Draft } from '@rackmates/core/live/draft';
+import { nameOf, rowsOf } from '@rackmates/core/live/draft';
 import { digestWorkout } from '@rackmates/core/workouts/digest';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Gradient, IconButton, Tap, Text } from '../../../components/ui';
 import { Elapsed } from '../../../components/workout/Elapsed';
@@ -13,58 +13,48 @@ import { useUnit } from '../../../hooks/data/account';
 import { useDisplay } from '../../../hooks/useDisplay';
 import { edits } from '../../../store/live/editorSlice';
 import { column, space, themedStyles, TOUCH_TARGET } from '../../../theme';
-import { useEditor } from '../editor/editorContext';
+import { useEditor, useEditorSelector } from '../editor/editorContext';
+import { selectEditorDraft } from '../editor/editorSelectors';
 import { useEnding } from './useEnding';
-
-interface LiveHeaderProps {
-  draft: Draft;
-  onRename: () => void;
-  children: ReactNode;
-}
 
 const NARROW_SCREEN = 380;
 
-const Backdrop = memo(function Backdrop() {
-  return <Gradient tone="action" style={StyleSheet.absoluteFill} />;
-});
+function Figures() {
+  const draft = useEditorSelector(selectEditorDraft);
+  const unit = useUnit();
+  const { width } = useDisplay();
+  if (!draft?.blocks.length) return null;
+  const { sets, volumeKg } = digestWorkout(toWorkout(draft));
+  const volume = width < NARROW_SCREEN ? '' : ` · ${formatWeight(volumeKg, unit)}`;
+  return ` · ${sets} of ${formatCount(rowsOf(draft).length, 'set')}${volume}`;
+}
 
-const MinimiseButton = memo(function MinimiseButton() {
+export function LiveHeader({ onRename, children }: { onRename: () => void; children: ReactNode }) {
   const navigation = useNavigation();
   const { send } = useEditor();
+  const { finish } = useEnding();
+  const name = useEditorSelector((editor) => editor && nameOf(editor.draft));
   const minimise = async () =>
     (await send(edits.keypadDismissed())) && navigation.navigate('Tabs', undefined, { pop: true });
-  return <IconButton label="Minimise workout" icon="chevron-down" ground="veil" onPress={minimise} />;
-});
-
-const FinishButton = memo(function FinishButton() {
-  return <Button small look="light" label="Finish" onPress={useEnding().finish} />;
-});
-
-export function LiveHeader({ draft, onRename, children }: LiveHeaderProps) {
-  const unit = useUnit();
-  const { name, sets, volumeKg } = digestWorkout(toWorkout(draft));
-  const volume = useDisplay().width < NARROW_SCREEN ? '' : ` · ${formatWeight(volumeKg, unit)}`;
-  const figures = ` · ${sets} of ${formatCount(rowsOf(draft).length, 'set')}${volume}`;
   return (
-    <View style={[styles.header, { paddingTop: useSafeAreaInsets().top + space.sm }]}>
-      <Backdrop />
+    <Gradient tone="action" style={[styles.header, { paddingTop: useSafeAreaInsets().top + space.sm }]}>
       <View style={styles.bar}>
-        <MinimiseButton />
+        <IconButton label="Minimise workout" icon="chevron-down" ground="veil" onPress={minimise} />
         <Tap label={`Rename ${name}`} style={styles.words} onPress={onRename}>
           <Text variant="cardTitle" numberOfLines={1}>
             {name}
           </Text>
           <Text variant="secondary" numberOfLines={1}>
             <Text variant="secondary" tabular>
-              <Elapsed since={draft.startedAt} />
+              <Elapsed />
             </Text>
-            {draft.blocks.length > 0 && figures}
+            <Figures />
           </Text>
         </Tap>
-        <FinishButton />
+        <Button small look="light" label="Finish" onPress={finish} />
       </View>
-      <View style={column}>{children}</View>
-    </View>
+      {children}
+    </Gradient>
   );
 }
 

@@ -11,13 +11,13 @@ import { useEditor } from '../editor/editorContext';
 const DISCARD = { confirmLabel: 'Discard', cancelLabel: 'Keep going', destructive: true };
 
 export function useEnding() {
-  const { current, send } = useEditor();
+  const { getEditor, send } = useEditor();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { confirm } = useDialog();
 
   async function discard() {
-    const draft = current()?.draft;
+    const draft = getEditor()?.draft;
     const logged = draft ? rowsOf(draft).filter((row) => !isOpen(row)) : [];
     const records = logged.some((row) => row.isPr) ? ' Records you set will stay.' : '';
     const message =
@@ -36,7 +36,7 @@ export function useEnding() {
     });
 
   async function finish() {
-    const editor = (await send(edits.typingDone())) && current();
+    const editor = (await send(edits.typingDone())) && getEditor();
     if (!editor || editor.typing) return;
     if (!hasLoggedSet(editor.draft)) return discard();
     const typed = countTypedOpenRows(editor.draft);

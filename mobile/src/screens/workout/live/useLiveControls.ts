@@ -27,7 +27,7 @@ export function useLiveControls(onRecord: (gain: Gain) => void): EditorControls 
   const { haptics } = useServices();
   const askAbout = useSlipQuestion();
   return useMemo(() => {
-    const current = () => selectEditor(store.getState());
+    const getEditor = () => selectEditor(store.getState());
 
     async function send(edit: Edit, confirmed = false): Promise<boolean> {
       const { records, slips } = store.dispatch(editLive(edit, { confirmed }));
@@ -38,12 +38,12 @@ export function useLiveControls(onRecord: (gain: Gain) => void): EditorControls 
         store.dispatch(fix);
         return false;
       }
-      const cue = record ? 'record' : cueAfter(edit, current());
+      const cue = record ? 'record' : cueAfter(edit, getEditor());
       if (cue) haptics.play(cue);
       if (record) onRecord(gainOf(record.entry, record.beaten));
       return true;
     }
 
-    return { current, send };
+    return { getEditor, send };
   }, [store, haptics, askAbout, onRecord]);
 }

@@ -1,6 +1,8 @@
-import { findRow, type Draft } from '@rackmates/core/live/draft';
+import { findRow } from '@rackmates/core/live/draft';
 import { useExerciseLookup } from '../../../hooks/data/account';
+import { useEditorSelector } from '../editor/editorContext';
 import type { SheetRequest } from '../editor/listContext';
+import { selectEditorDraft } from '../editor/editorSelectors';
 import { DetailsSheet } from './DetailsSheet';
 import { HistorySheet } from './HistorySheet';
 import { OrderSheet } from './OrderSheet';
@@ -10,12 +12,13 @@ import { SetSheet } from './SetSheet';
 
 interface EditorSheetProps {
   sheet: SheetRequest;
-  draft: Draft;
   onClose: () => void;
 }
 
-export function EditorSheet({ sheet, draft, onClose }: EditorSheetProps) {
+export function EditorSheet({ sheet, onClose }: EditorSheetProps) {
   const exerciseOf = useExerciseLookup();
+  const draft = useEditorSelector(selectEditorDraft);
+  if (!draft) return null;
   switch (sheet.kind) {
     case 'history':
       return <HistorySheet exercise={exerciseOf(sheet.exerciseId)} onClose={onClose} />;

@@ -52,7 +52,11 @@ test('Log jumps to any day, and starts the workout that is due in one tap', asyn
   await page.reload();
 
   await press(page, 'Calendar', 'Previous year', '17 Jan 2026: Meet day');
-  await expect(button(page, 'Meet day, 17 Jan 2026')).toBeInViewport({ ratio: 1 });
+  const meetDay = button(page, 'Meet day, 17 Jan 2026');
+  await expect(meetDay).toBeInViewport({ ratio: 1 });
+  await meetDay.click();
+  await press(page, 'Back');
+  await expect(meetDay).toBeInViewport({ ratio: 1 });
 
   await openTab(page, 'Log');
   await press(page, 'Start next: Pull');

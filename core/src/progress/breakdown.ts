@@ -2,7 +2,7 @@ import { MUSCLES, type Muscle } from '../exercises/exercise';
 import { roundKg } from '../weights/units';
 import type { ExerciseTally, Tally, WorkoutDigest } from '../workouts/digest';
 
-export const HEAT_BUCKETS = 5;
+const HEAT_BUCKETS = 5;
 
 export interface MuscleTally extends Tally {
   muscle: Muscle;
@@ -16,10 +16,13 @@ export type MuscleOf = (exerciseId: string) => Muscle;
 function addTo(sum: Tally, part: Tally) {
   sum.sets += part.sets;
   sum.reps += part.reps;
-  sum.volumeKg = roundKg(sum.volumeKg + part.volumeKg);
+  sum.volumeKg += part.volumeKg;
 }
 
-const mostTrainedFirst = (a: Tally, b: Tally) => b.sets - a.sets || b.volumeKg - a.volumeKg;
+const rankTallies = <Sum extends Tally>(sums: Sum[]): Sum[] =>
+  sums
+    .map((sum) => ({ ...sum, volumeKg: roundKg(sum.volumeKg) }))
+    .sort((a, b) => b.sets - a.sets || b.volumeKg - a.volumeKg);
 
 export function totalsByExercise(digests: readonly WorkoutDigest[]): ExerciseTally[] {
   const sums = new Map<string, ExerciseTally>();
@@ -30,7 +33,7 @@ export function totalsByExercise(digests: readonly WorkoutDigest[]): ExerciseTal
       else sums.set(part.exerciseId, { ...part });
     }
   }
-  return [...sums.values()].sort(mostTrainedFirst);
+  return rankTallies([...sums.values()]);
 }
 
 /** All eleven muscles, ranked. A set counts for its exercise's primary muscle alone. */
@@ -42,9 +45,7 @@ export function totalsByMuscle(exercises: readonly ExerciseTally[], muscleOf: Mu
     if (sum) addTo(sum, part);
   }
   const mostSets = Math.max(1, ...sums.map(({ sets }) => sets));
-  return sums
-    .map((sum) => ({ ...sum, heat: Math.ceil((HEAT_BUCKETS * sum.sets) / mostSets) }))
-    .sort(mostTrainedFirst);
+  return rankTallies(sums.map((sum) => ({ ...sum, heat: Math.ceil((HEAT_BUCKETS * sum.sets) / mostSets) })));
 }
 
 export const lastTrained = (

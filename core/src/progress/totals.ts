@@ -11,11 +11,11 @@ export function totalsOf(digests: readonly WorkoutDigest[]): Totals {
   for (const digest of digests) {
     totals.sets += digest.sets;
     totals.reps += digest.reps;
-    totals.volumeKg = roundKg(totals.volumeKg + digest.volumeKg);
+    totals.volumeKg += digest.volumeKg;
     totals.durationMs += digest.durationMs;
     totals.prs += digest.prs;
   }
-  return totals;
+  return { ...totals, volumeKg: roundKg(totals.volumeKg) };
 }
 
 export const inRange = <Dated extends { day: Day }>(items: readonly Dated[], range: DayRange): Dated[] =>

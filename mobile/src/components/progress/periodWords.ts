@@ -5,7 +5,7 @@ import { formatDay } from '../../format/dates';
 const yearOf = (day: Day) => day.slice(0, 4);
 
 /** 4 Jan – 10 Jan, with a year wherever it could be in doubt. */
-export function rangeTitle({ from, to }: DayRange, today: Day): string {
+function rangeTitle({ from, to }: DayRange, today: Day): string {
   const oneYear = yearOf(from) === yearOf(to);
   const end = formatDay(to, yearOf(to) === yearOf(today) ? 'date' : 'fullDate');
   return from === to ? end : `${formatDay(from, oneYear ? 'date' : 'fullDate')} – ${end}`;

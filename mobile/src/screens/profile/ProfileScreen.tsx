@@ -5,7 +5,7 @@ import type { ScrollView } from 'react-native';
 import { ReadOnlyTiles } from '../../components/progress/ReadOnlyTiles';
 import { SplitsCard } from '../../components/splits/SplitsCard';
 import { RestoreProgress } from '../../components/sync/RestoreProgress';
-import { Header, IconButton, Screen, Scroll } from '../../components/ui';
+import { DeferredRender, Header, IconButton, Screen, Scroll } from '../../components/ui';
 import { useRecordEntries } from '../../hooks/data/records';
 import { useLifetimeTotals, useXp } from '../../hooks/data/totals';
 import { CalendarCard } from './CalendarCard';
@@ -46,8 +46,10 @@ export function ProfileScreen() {
         <RestoreProgress />
         <LifetimeTotals />
         <SplitsCard />
-        <CalendarCard />
-        <TierLadder xp={xp} />
+        <DeferredRender>
+          <CalendarCard />
+          <TierLadder xp={xp} />
+        </DeferredRender>
       </Scroll>
     </Screen>
   );

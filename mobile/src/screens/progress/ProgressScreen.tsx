@@ -4,11 +4,12 @@ import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { LockedHistory } from '../../components/progress/LockedHistory';
 import { RestoreProgress } from '../../components/sync/RestoreProgress';
-import { Button, Header, IconButton, Screen, Scroll } from '../../components/ui';
+import { Button, DeferredRender, Header, IconButton, Screen, Scroll } from '../../components/ui';
 import { usePremium } from '../../hooks/premium/usePremium';
 import { PeriodPicker } from './period/PeriodPicker';
 import { PeriodReport } from './period/PeriodReport';
 import { usePeriodChoice } from './period/usePeriodChoice';
+import { DigestPrefetch } from './DigestPrefetch';
 import { RecentRecords } from './records/RecentRecords';
 
 export function ProgressScreen() {
@@ -42,7 +43,10 @@ export function ProgressScreen() {
         ) : (
           <PeriodReport period={period} today={today} onZoom={choose} />
         )}
-        <RecentRecords />
+        <DeferredRender>
+          <RecentRecords />
+          <DigestPrefetch />
+        </DeferredRender>
       </Scroll>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { MUSCLES, type Muscle } from '@rackmates/core/exercises/exercise';
 import { MUSCLE_LABELS } from '@rackmates/core/exercises/labels';
 import type { MuscleTally } from '@rackmates/core/progress/breakdown';
+import { memo } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { Row } from '../../../components/ui';
@@ -10,6 +11,10 @@ import { FIGURE, FIGURE_SIZE, type Side } from './figure';
 import { muscleAt } from './muscleAt';
 
 export const heatColor = (heat = 0): string => heatColors[heat - 1] ?? palette.field;
+
+const Part = memo(function Part({ outlines = [], heat }: { outlines?: string[]; heat?: number }) {
+  return <Path d={outlines.join('')} fill={heatColor(heat)} />;
+});
 
 interface BodyProps {
   /** Ranked. */
@@ -22,12 +27,12 @@ function Body({ side, muscles, onOpen }: BodyProps & { side: Side }) {
   const figure = FIGURE[side];
   const half = (
     <>
-      <Path d={figure.frame.join('')} fill={heatColor()} />
+      <Part outlines={figure.frame} />
       {MUSCLES.filter((muscle) => figure[muscle]).map((muscle) => (
-        <Path
+        <Part
           key={muscle}
-          d={figure[muscle]?.join('')}
-          fill={heatColor(muscles.find((tally) => tally.muscle === muscle)?.heat)}
+          outlines={figure[muscle]}
+          heat={muscles.find((tally) => tally.muscle === muscle)?.heat}
         />
       ))}
     </>

@@ -1,8 +1,8 @@
 import type { Muscle } from '@rackmates/core/exercises/exercise';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { periodTitle } from '../../../components/progress/periodWords';
-import { Card, Row, Text } from '../../../components/ui';
+import { Card, DeferredRender, Row, Text } from '../../../components/ui';
 import { useToday } from '../../../hooks/useNow';
 import { heatColors, themedStyles } from '../../../theme';
 import type { PeriodFigures } from '../period/usePeriodFigures';
@@ -10,7 +10,7 @@ import { BodyMap } from './BodyMap';
 import { MuscleRanking } from './MuscleRanking';
 import { MuscleSheet } from './MuscleSheet';
 
-function Legend() {
+const Legend = memo(function Legend() {
   return (
     <Row
       accessible
@@ -29,7 +29,7 @@ function Legend() {
       </Text>
     </Row>
   );
-}
+});
 
 export function MusclesCard({ figures }: { figures: PeriodFigures }) {
   const [opened, setOpened] = useState<Muscle | null>(null);
@@ -44,7 +44,9 @@ export function MusclesCard({ figures }: { figures: PeriodFigures }) {
         <Legend />
       </Row>
       <BodyMap periodName={periodName} muscles={figures.muscles} onOpen={setOpened} />
-      <MuscleRanking muscles={figures.muscles} onOpen={setOpened} />
+      <DeferredRender>
+        <MuscleRanking muscles={figures.muscles} onOpen={setOpened} />
+      </DeferredRender>
       {tally && (
         <MuscleSheet
           tally={tally}

@@ -6,7 +6,7 @@ import { MINUTE } from '@rackmates/core/time/spans';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { Unread } from '../../../components/progress/Unread';
-import { SectionTitle } from '../../../components/ui';
+import { DeferredRender, SectionTitle } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { ExerciseTotals } from '../ExerciseTotals';
 import { MusclesCard } from '../muscles/MusclesCard';
@@ -20,13 +20,13 @@ const Breakdown = memo(function Breakdown({ figures }: { figures: PeriodFigures 
     <>
       <MusclesCard figures={figures} />
       {figures.exercises.length > 0 && (
-        <>
+        <DeferredRender>
           <SectionTitle title="Exercises" detail="Most sets first" />
           <ExerciseTotals
             exercises={figures.exercises}
             onOpen={(exerciseId) => navigation.navigate('Record', { exerciseId })}
           />
-        </>
+        </DeferredRender>
       )}
     </>
   );

@@ -3,7 +3,7 @@ import type { RecordKind } from '@rackmates/core/records/record';
 import { dayOf, daysBetween, type Day } from '@rackmates/core/time/day';
 import { useState } from 'react';
 import { StepChart } from '../../../components/charts/StepChart';
-import { Card, Column, Icon, Pill, Row, Text } from '../../../components/ui';
+import { Card, Column, Pill, Row, Text } from '../../../components/ui';
 import { formatDay, formatNearDay } from '../../../format/dates';
 import { formatCount, formatNumber } from '../../../format/numbers';
 import { formatRecord, KIND_NAMES, shownRecord } from '../../../format/records';
@@ -65,7 +65,7 @@ export function ClimbCard({ kind, climb, lockedSteps, today }: ClimbCardProps) {
           )}
           {step !== first && (
             <Text variant="caption" color="gain" grow style={styles.rise}>
-              <Icon name="caret-up" size={12} color="gain" /> {riseTo(step)}
+              ▲ {riseTo(step)}
             </Text>
           )}
         </Row>

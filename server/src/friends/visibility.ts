@@ -51,7 +51,7 @@ const selectBlockedIds = prepared('blocked_ids', (db, slot: Slot<{ userId: strin
   db.select().from(blockedEitherWay(slot('userId')).as('blocked')),
 );
 
-export const blockedIds = async (db: Database, userId: string): Promise<string[]> =>
+const blockedIds = async (db: Database, userId: string): Promise<string[]> =>
   (await selectBlockedIds(db, { userId })).map(({ id }) => id);
 
 /** Holds for the rows of `users` that the viewer may know of. */

@@ -4,12 +4,8 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { MINUTE } from '@rackmates/core/time/spans';
 import { fastify, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import {
-  jsonSchemaTransform,
-  jsonSchemaTransformObject,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, jsonSchemaTransformObject, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import type { Settings } from '../settings';
 import { loggingOptions } from './logging';
 import { notFound, tooManyRequests } from './Refused';
@@ -34,7 +30,12 @@ export async function createApp(settings: Settings): Promise<FastifyInstance> {
     frameworkErrors: refuse,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // `schema.parse` strips fields that the contract omits. The provider's serializer uses `encode`, which is slower.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (payload) =>
+        JSON.stringify(schema.parse(payload)),
+  );
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound('There is no such route.'), request, reply));
   app.decorateRequest('session');

@@ -2,7 +2,9 @@ import { LogController, type FastifyReply, type FastifyRequest, type FastifyServ
 import { withoutQuery } from '../db/errors';
 import type { Settings } from '../settings';
 
-/** One line a request, with the route's pattern: a real path or query can name a person. */
+const SLOW_REQUEST_MS = 500;
+
+/** Logs the route pattern, because a path can identify a user. Fast 2xx requests, mostly heartbeats, log at debug level. */
 class RequestLog extends LogController {
   override incomingRequest() {
     return undefined;
@@ -16,7 +18,7 @@ class RequestLog extends LogController {
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),
     };
-    reply.log.info(line, 'request');
+    reply.log[line.status >= 400 || line.ms >= SLOW_REQUEST_MS ? 'info' : 'debug'](line, 'request');
   }
 }
 

@@ -7,9 +7,8 @@ import { isAnyOf } from '../db/bulk';
 import { Refused } from '../http/Refused';
 import { addRecordEntries, readRecordEntries } from '../records/queries';
 import { personalRecords } from '../records/tables';
-import { readDeletedIds } from '../workouts/deleteWorkouts';
+import { selectTombstones } from '../workouts/deleteWorkouts';
 import { readOwnWorkouts } from '../workouts/readWorkouts';
-import { deletedWorkouts } from '../workouts/tables';
 import type { AccountWrite } from './accountWrite';
 import { storeOutcomes, type Outcome } from './storeOutcomes';
 
@@ -17,8 +16,7 @@ async function readHeld({ tx, user }: AccountWrite, ids: string[]) {
   const stored = await readOwnWorkouts(tx, user.id, ids);
   const held = new Map<string, HeldWorkout>(stored.map((workout) => [workout.id, workout]));
   if (ids.every((id) => held.has(id))) return held;
-  const tombstones = and(eq(deletedWorkouts.userId, user.id), isAnyOf(deletedWorkouts.id, ids));
-  for (const id of await readDeletedIds(tx, tombstones)) held.set(id, 'deleted');
+  for (const { id } of await selectTombstones(tx, { userId: user.id, ids })) held.set(id, 'deleted');
   return held;
 }
 

@@ -1,7 +1,8 @@
 import type { Workout } from '@rackmates/core/workouts/workout';
 import { eq, sql, sum } from 'drizzle-orm';
+import { prepared, type Slot } from '../db/prepared';
 import type { WorkoutChanged } from '../feature';
-import { users, type User } from '../users/tables';
+import { users } from '../users/tables';
 import { deleteWorkouts } from '../workouts/deleteWorkouts';
 import { workouts } from '../workouts/tables';
 import { writeWorkouts } from '../workouts/writeWorkouts';
@@ -16,18 +17,17 @@ const wasLoggedHere = (workout: Workout | null) => workout !== null && !workout.
 const earnsXp = (workout: Workout | null) => wasLoggedHere(workout) && workout?.state === 'finished';
 
 /** A recount rather than a running sum, so that it cannot drift. */
-async function recountXp({ tx, user }: AccountWrite): Promise<User> {
-  const earned = tx
+const recountXp = prepared('recount_xp', (db, slot: Slot<{ userId: string }>) => {
+  const earned = db
     .select({ xp: sum(workouts.xpEarned) })
     .from(workouts)
-    .where(eq(workouts.userId, user.id));
-  const [recounted = user] = await tx
+    .where(eq(workouts.userId, slot('userId')));
+  return db
     .update(users)
     .set({ xp: sql`coalesce(${earned}, 0)` })
-    .where(eq(users.id, user.id))
+    .where(eq(users.id, slot('userId')))
     .returning();
-  return recounted;
-}
+});
 
 /** Writes the workouts and the lifter's XP, and tells the other features. */
 export async function storeOutcomes(write: AccountWrite, outcomes: Outcome[]): Promise<void> {
@@ -41,7 +41,7 @@ export async function storeOutcomes(write: AccountWrite, outcomes: Outcome[]): P
   await writeWorkouts(tx, write.user.id, kept, now);
 
   const movesXp = outcomes.some(({ before, after }) => earnsXp(before) || earnsXp(after));
-  const user = movesXp ? await recountXp(write) : write.user;
+  const [user = write.user] = movesXp ? await recountXp(tx, { userId: write.user.id }) : [];
   for (const { workoutId, before, after } of outcomes) {
     if (!wasLoggedHere(before) && !wasLoggedHere(after)) continue;
     for (const feature of features)

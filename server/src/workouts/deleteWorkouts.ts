@@ -1,6 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { incomingRow, isAnyOf } from '../db/bulk';
 import type { Database } from '../db/database';
+import { prepared, type Slot } from '../db/prepared';
 import { deletedWorkouts, workouts } from './tables';
 
 interface Deletion {
@@ -26,3 +27,12 @@ export async function readDeletedIds(db: Database, where: SQL | undefined): Prom
   const rows = await db.select({ id: deletedWorkouts.id }).from(deletedWorkouts).where(where);
   return rows.map(({ id }) => id);
 }
+
+export const selectTombstones = prepared(
+  'select_tombstones',
+  (db, slot: Slot<{ userId: string; ids: string[] }>) =>
+    db
+      .select({ id: deletedWorkouts.id })
+      .from(deletedWorkouts)
+      .where(and(eq(deletedWorkouts.userId, slot('userId')), isAnyOf(deletedWorkouts.id, slot('ids')))),
+);

@@ -1,8 +1,7 @@
 import type { Post } from '@rackmates/core/posts/contract';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { FlatList, RefreshControl, View } from 'react-native';
 import { Header, IconButton, pageContent, Screen } from '../../components/ui';
 import { useCrew } from '../../hooks/query/crew';
 import { useFeed, usePostCache } from '../../hooks/query/posts';
@@ -27,8 +26,7 @@ export function CrewScreen() {
   const feed = useFeed();
   const posts = usePostCache();
   const [refreshing, setRefreshing] = useState(false);
-  const [isNearTop, setNearTop] = useState(true);
-  const list = useRef<FlashListRef<Post>>(null);
+  const list = useRef<FlatList<Post>>(null);
   useScrollToTop(list);
 
   function refresh() {
@@ -55,16 +53,17 @@ export function CrewScreen() {
 
   return (
     <Screen header={<Header title="Crew" wayOut="none" actions={actions} />}>
-      <FlashList
+      <FlatList
         ref={list}
         tabIndex={0}
         data={feed.data}
         keyExtractor={(post) => post.id}
         renderItem={renderPost}
+        initialNumToRender={3}
+        windowSize={7}
         contentContainerStyle={pageContent}
         // At the top a new post comes into view. Further down, it must not move what is being read.
-        maintainVisibleContentPosition={{ disabled: isNearTop }}
-        onScroll={({ nativeEvent }) => setNearTop(nativeEvent.contentOffset.y < NEAR_TOP)}
+        maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_TOP }}
         ListHeaderComponent={<CrewTop crew={crew} posts={feed.data} />}
         ListFooterComponent={
           <FeedEnd feed={feed} hasFriends={Boolean(crew.data?.friends.length)} onRetry={refresh} />

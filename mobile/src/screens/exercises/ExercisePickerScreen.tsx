@@ -1,6 +1,6 @@
 import type { PickerFilter } from '@rackmates/core/exercises/pickerSections';
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState } from 'react';
+import { FlatList } from 'react-native';
 import {
   Button,
   Column,
@@ -69,11 +69,12 @@ export function ExercisePickerScreen({ route: { params } }: ScreenProps<'Exercis
         ids.length > 0 && <Button label={`Add ${formatCount(ids.length, 'exercise')}`} onPress={confirm} />
       }
     >
-      <FlashList
+      <FlatList
         // A new search starts from the top.
         key={`${typed} ${filter.muscle} ${filter.equipment}`}
         data={items}
-        getItemType={(item) => typeof item}
+        initialNumToRender={14}
+        windowSize={5}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.exercise.id)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

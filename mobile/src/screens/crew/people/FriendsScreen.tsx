@@ -1,7 +1,7 @@
 import { normalHandle } from '@rackmates/core/users/contract';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { FlatList } from 'react-native';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner';
 import { TierBadge } from '../../../components/tiers/TierBadge';
 import {
@@ -59,7 +59,7 @@ export function FriendsScreen() {
 
   return (
     <Screen hasFields header={header}>
-      <FlashList
+      <FlatList
         tabIndex={0}
         data={shown}
         keyExtractor={({ id }) => id}
@@ -72,7 +72,6 @@ export function FriendsScreen() {
         )}
         ListEmptyComponent={crew.data ? nobody : <QueryState query={crew} count={5} height={64} />}
         contentContainerStyle={pageContent}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
       />
     </Screen>

@@ -61,5 +61,7 @@ export default defineConfig(
       ],
     },
   },
+  // Playwright requires a destructuring pattern as a fixture's first parameter.
+  { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
 );

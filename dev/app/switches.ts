@@ -1,7 +1,7 @@
 import { createDevState } from './devState';
 
 export const PERMISSIONS = ['camera', 'contacts', 'calendar', 'notifications'] as const;
-export type Permission = (typeof PERMISSIONS)[number];
+type Permission = (typeof PERMISSIONS)[number];
 
 export type Switches = Record<Permission, boolean> & {
   /** Off is airplane mode. */

@@ -59,7 +59,7 @@ const messageSchema = z.discriminatedUnion('kind', [
 ]);
 export type RivalryMessage = z.infer<typeof messageSchema>;
 
-export const messageBodySchema = typedText(MAX_MESSAGE).min(1, 'Write a message first');
+const messageBodySchema = typedText(MAX_MESSAGE).min(1, 'Write a message first');
 
 export const newRivalrySchema = z
   .object({

@@ -14,7 +14,7 @@ export type SetLabel = (typeof SET_LABELS)[number];
 export const RPE_CHOICES = [6, 6.5, 7, 7.5, 8, 8.5, 9, 9.5, 10];
 
 export const WORKOUT_STATES = ['live', 'finished', 'discarded'] as const;
-export type WorkoutState = (typeof WORKOUT_STATES)[number];
+type WorkoutState = (typeof WORKOUT_STATES)[number];
 
 export interface SetEntry {
   id: string;

@@ -8,7 +8,7 @@ export interface ScreenProps<Name extends keyof AllParams> {
   route: RouteProp<AllParams, Name>;
 }
 
-export interface ScreenEntry<Props> {
+interface ScreenEntry<Props> {
   /** The screen's link. */
   path: string;
   /** A function, so that the screen's code is first run when it opens and not at launch. */

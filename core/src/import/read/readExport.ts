@@ -19,7 +19,7 @@ import type { Row } from './table';
 const ROWS_PER_SLICE = 250;
 const LIFTS_SHOWN = 5;
 
-export interface UnitQuestion {
+interface UnitQuestion {
   about: 'unit';
   /** The top set of each of the heaviest exercises, with the number as the file has it. */
   heaviest: { name: string; weight: number; reps: number }[];

@@ -22,19 +22,20 @@ const profileFormSchema = z
 
 type Profile = z.output<typeof profileFormSchema>;
 
-/** The form behind `ProfileFields`. `submit` puts a refusal at its field and keeps what was typed. */
-export function useProfileForm(
-  defaultValues: z.input<typeof profileFormSchema>,
-  save: (profile: Profile) => Promise<unknown>,
-) {
-  const form = useForm({ defaultValues, resolver: zodResolver(profileFormSchema) });
-  const submit = form.handleSubmit((profile) =>
-    save(profile).catch((error: unknown) => {
-      const atHandle = error instanceof ApiError && error.refusal.field === 'handle';
-      form.setError(atHandle ? 'handle' : 'root', { message: reasonFor(error) });
-    }),
-  );
-  return { form, submit };
+/** Form state for `ProfileFields`. */
+export function useProfileForm(defaultValues: z.input<typeof profileFormSchema>) {
+  return useForm({ defaultValues, resolver: zodResolver(profileFormSchema) });
 }
 
-export type ProfileForm = ReturnType<typeof useProfileForm>['form'];
+export type ProfileForm = ReturnType<typeof useProfileForm>;
+
+/** Validates `form` and calls `save`. An API error is set on its field, and the input is kept. */
+export function submitProfileForm(form: ProfileForm, save: (profile: Profile) => Promise<unknown>) {
+  const submit = form.handleSubmit((profile) =>
+    save(profile).catch((error: unknown) => {
+      const isHandleError = error instanceof ApiError && error.refusal.field === 'handle';
+      form.setError(isHandleError ? 'handle' : 'root', { message: reasonFor(error) });
+    }),
+  );
+  return submit();
+}

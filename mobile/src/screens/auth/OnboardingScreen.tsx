@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { useController } from 'react-hook-form';
 import { ApiProvider } from '../../components/account/ApiProvider';
 import { ProfileFields } from '../../components/account/ProfileFields';
-import { useProfileForm } from '../../components/account/profileForm';
+import { submitProfileForm, useProfileForm } from '../../components/account/profileForm';
 import { Button, Column, Segments, Text } from '../../components/ui';
 import { deviceTimeZone } from '../../format/timeZone';
 import { useCreateProfile } from '../../hooks/query/auth';
@@ -16,16 +16,20 @@ const UNIT_OPTIONS = [
 
 function NewProfileForm({ token }: { token: string }) {
   const create = useCreateProfile(token);
-  const { form, submit } = useProfileForm(
-    { displayName: '', handle: '', bodyWeight: '', unit: getLocales()[0].regionCode === 'US' ? 'lb' : 'kg' },
-    (profile) => create.mutateAsync({ ...profile, timeZone: deviceTimeZone() }),
-  );
+  const form = useProfileForm({
+    displayName: '',
+    handle: '',
+    bodyWeight: '',
+    unit: getLocales()[0].regionCode === 'US' ? 'lb' : 'kg',
+  });
+  const createProfile = () =>
+    submitProfileForm(form, (profile) => create.mutateAsync({ ...profile, timeZone: deviceTimeZone() }));
   const { field: unit } = useController({ control: form.control, name: 'unit' });
   return (
     <AuthStep
       title="Set up your profile"
       message="You can change all of this later."
-      footer={<Button label="Continue" busy={create.isPending} onPress={submit} />}
+      footer={<Button label="Continue" busy={create.isPending} onPress={createProfile} />}
     >
       <ProfileFields form={form}>
         <Column gap="sm">

@@ -1,7 +1,7 @@
 import { entryWeight } from '@rackmates/core/weights/units';
 import { useNavigation } from '@react-navigation/native';
 import { ProfileFields } from '../../components/account/ProfileFields';
-import { useProfileForm } from '../../components/account/profileForm';
+import { submitProfileForm, useProfileForm } from '../../components/account/profileForm';
 import { Button, Header, Notice, Screen, Scroll } from '../../components/ui';
 import { useMe, useUnit } from '../../hooks/data/account';
 import { useIsOffline } from '../../hooks/data/sync';
@@ -16,24 +16,23 @@ export function EditProfileScreen() {
   const updateMe = useUpdateMe();
   const bodyWeight = me.bodyWeightKg === null ? '' : String(entryWeight(me.bodyWeightKg, unit, unit));
 
-  const { form, submit } = useProfileForm(
-    { displayName: me.displayName, handle: me.handle, unit, bodyWeight },
-    async ({ displayName, handle, bodyWeightKg }) => {
-      // An untouched field shows a rounded weight, which must not replace the stored one.
-      const reweighed = form.getValues('bodyWeight') !== bodyWeight;
-      await updateMe.mutateAsync({ displayName, handle, ...(reweighed && { bodyWeightKg }) });
-      markSaved();
-      navigation.goBack();
-    },
-  );
+  const form = useProfileForm({ displayName: me.displayName, handle: me.handle, unit, bodyWeight });
   const { isDirty, isSubmitting } = form.formState;
   const markSaved = useLeaveGuard(isDirty);
+  const saveProfile = () =>
+    submitProfileForm(form, async ({ displayName, handle, bodyWeightKg }) => {
+      // An unedited field holds a rounded value, which must not replace the stored `bodyWeightKg`.
+      const isWeightEdited = form.getValues('bodyWeight') !== bodyWeight;
+      await updateMe.mutateAsync({ displayName, handle, ...(isWeightEdited && { bodyWeightKg }) });
+      markSaved();
+      navigation.goBack();
+    });
 
   return (
     <Screen
       hasFields
       header={<Header title="Edit profile" />}
-      footer={<Button label="Save" busy={isSubmitting} onPress={submit} />}
+      footer={<Button label="Save" busy={isSubmitting} onPress={saveProfile} />}
     >
       <Scroll>
         {isOffline && (

@@ -64,3 +64,21 @@ test('Records: a PR set that is unchecked and checked again keeps its flag and p
   await phone.sync();
   expect((await lifter.api.call(userRoutes.me)).xp).toBe(50 + 1 + 25);
 });
+
+test.for([
+  { reps: 3, expectedEstimate: 116.666667 },
+  { reps: 6, expectedEstimate: 120 },
+])(
+  'correcting a logged 80 × 10 to 100 × $reps is judged on the final values only',
+  async ({ reps, expectedEstimate }, { phone }) => {
+    const screen = liveScreen(phone);
+    await screen.add('bench-press');
+    screen.log(100, 5);
+    screen.log(80, 10);
+    const rowId = screen.rows()[1].id;
+    screen.type('load', 100, rowId);
+    screen.type('reps', reps, rowId);
+    screen.send(edits.typingDone());
+    expect(selectBests(phone.state)['bench-press'].est_1rm).toBe(expectedEstimate);
+  },
+);

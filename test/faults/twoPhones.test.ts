@@ -126,3 +126,18 @@ test('sets logged before a new phone has the records are no false PRs, and the r
   expect(entries.map(({ weightKg }) => weightKg).sort()).toEqual([100, 105, 110]);
   expect(me.xp).toBe(76 + 77);
 });
+
+test('a suspected typo logged before a new phone has the records sets no record', async ({
+  phone,
+  newPhone,
+  lifter,
+}) => {
+  await logWorkout(phone, { weightKg: 90 });
+  await phone.sync();
+  const secondPhone = newPhone();
+  await secondPhone.launch(lifter);
+  await logWorkout(secondPhone, { weightKg: 860 }, { weightKg: 95 });
+  await secondPhone.sync();
+  const { entries } = await accountOnServer(lifter.api);
+  expect(entries.map(({ weightKg }) => weightKg).sort()).toEqual([90, 95]);
+});

@@ -4,7 +4,7 @@ import { aWorkout } from '../../test/builders';
 import { aBlock, aDraft, kg, START } from '../../test/liveBuilders';
 import { builtInExercise } from '../exercises/catalogue';
 import { patchRow, rowsOf } from './draft';
-import { freshGuess } from './guessing';
+import { freshGuess, previewNextRow } from './guessing';
 import { planBlock } from './planning';
 import { fillRow, removeRow } from './rowEdits';
 
@@ -44,4 +44,10 @@ test('the empty rows of a first exercise take the set just done', () => {
     load: kg(60),
     reps: 5,
   });
+});
+
+test('previewNextRow after a warm-up returns the warm-up load, as the appended row would', () => {
+  const past = { 'bench-press': [aWorkout({ sets: [{ weightKg: 60 }, { weightKg: 80 }] })] };
+  const block = aBlock('a', [{ completedAt: START, label: 'warmup' }]);
+  expect(previewNextRow(aDraft(block), block, past, 'kg').load).toEqual(kg(60));
 });

@@ -4,6 +4,7 @@ import type { Unit } from '../weights/units';
 import { loggedSets } from './conversion';
 import { isOpen, type Block, type Draft, type Effort } from './draft';
 import type { PastSessions } from './planning';
+import { nextRow } from './rowEdits';
 
 /** An exercise that is in the workout twice is one session, so its earlier block counts as sets before this one. */
 export function situationOf(draft: Draft, block: Block, past: PastSessions, unit: Unit): Situation {
@@ -12,7 +13,7 @@ export function situationOf(draft: Draft, block: Block, past: PastSessions, unit
   return { sessions: past[block.exerciseId] ?? [], today, unit };
 }
 
-export function guessNext(situation: Situation): Effort | null {
+function guessNext(situation: Situation): Effort | null {
   const predicted = predictSet(situation);
   return predicted && { load: { kg: predicted.kg, typedIn: predicted.typedIn }, reps: predicted.reps };
 }
@@ -34,4 +35,10 @@ export function freshGuess(draft: Draft, block: Block, past: PastSessions, unit:
   return guess && (guess.load.kg !== row.load?.kg || guess.reps !== row.reps)
     ? { rowId: row.id, ...guess }
     : null;
+}
+
+/** The load and reps that a row appended to `block` would be prefilled with. */
+export function previewNextRow(draft: Draft, block: Block, past: PastSessions, unit: Unit) {
+  const row = nextRow(block, '');
+  return freshGuess(draft, { ...block, rows: [...block.rows, row] }, past, unit) ?? row;
 }

@@ -1,4 +1,4 @@
-import { beats } from '../records/record';
+import { beatenKinds, beats, type Bests } from '../records/record';
 import type { Day } from '../time/day';
 import type { ExerciseSession } from '../workouts/workout';
 
@@ -9,11 +9,15 @@ export interface RepBest {
   day: Day;
 }
 
-/** The heaviest weight lifted for each exact number of reps, credited to the day it was first lifted. */
-export function bestByReps(sessions: readonly ExerciseSession[]): RepBest[] {
+/**
+ * The maximum weight at each rep count, with the first day it was lifted.
+ * A set that exceeds `records` is an unconfirmed typo and is skipped.
+ */
+export function bestByReps(sessions: readonly ExerciseSession[], records: Bests): RepBest[] {
   const bests = new Map<number, RepBest>();
   for (const { workoutId, day, sets } of [...sessions].sort((a, b) => a.startedAt - b.startedAt)) {
     for (const { reps, weightKg } of sets) {
+      if (beatenKinds(records, { weightKg, reps }).length > 0) continue;
       if (weightKg > 0 && beats(weightKg, bests.get(reps)?.weightKg)) {
         bests.set(reps, { reps, weightKg, workoutId, day });
       }

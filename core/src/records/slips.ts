@@ -1,4 +1,4 @@
-import { recordValues, type Bests, type Lift, type RecordKind } from './record';
+import { raiseBests, recordValues, type Bests, type Lift, type RecordKind } from './record';
 
 const HEAVIEST_FIRST_SET_KG = 300;
 const SMALLEST_LEAP = 20;
@@ -23,4 +23,20 @@ export function suspectedSlip(bests: Bests, lift: Lift, hasFinishedWorkout: bool
     );
   });
   return leap?.[0] ?? null;
+}
+
+/** Filters `sets`, in chronological order, for batch judging where no confirmation dialog can be shown. */
+export function dropSuspectedSlips<Entry extends Lift & { exerciseId: string }>(
+  sets: readonly Entry[],
+  bestsByExercise: Record<string, Bests | undefined>,
+): Entry[] {
+  const runningBests = { ...bestsByExercise };
+  const keptSets: Entry[] = [];
+  for (const set of sets) {
+    const bests = runningBests[set.exerciseId] ?? {};
+    if (suspectedSlip(bests, set, set.exerciseId in bestsByExercise)) continue;
+    runningBests[set.exerciseId] = raiseBests(bests, set);
+    keptSets.push(set);
+  }
+  return keptSets;
 }

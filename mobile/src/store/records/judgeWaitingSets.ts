@@ -1,4 +1,5 @@
 import { findNewRecords } from '@rackmates/core/records/detection';
+import { dropSuspectedSlips } from '@rackmates/core/records/slips';
 import { saveLoadedWorkout } from '../history/saveWorkout';
 import { syncedSetsReceived } from '../live/liveSlice';
 import type { AppThunk } from '../store';
@@ -19,10 +20,11 @@ export const judgeWaitingSets =
       const asLifted = [...workout.sets].sort(
         (one, other) => (one.completedAt ?? 0) - (other.completedAt ?? 0),
       );
+      const bests = selectBests(getState());
       const entries = findNewRecords(
         { ...workout, sets: [] },
-        { ...workout, state: 'finished', sets: asLifted },
-        { bests: selectBests(getState()), now: services.now(), newId: services.newId },
+        { ...workout, state: 'finished', sets: dropSuspectedSlips(asLifted, bests) },
+        { bests, now: services.now(), newId: services.newId },
       ).map(({ entry }) => entry);
       const sets = workout.sets.map((set) =>
         entries.some(({ setId }) => setId === set.id) ? { ...set, isPr: true } : set,

@@ -8,6 +8,7 @@ import { formatNearDay } from '../../../format/dates';
 import { formatCount } from '../../../format/numbers';
 import { formatWeight } from '../../../format/weights';
 import { useUnit } from '../../../hooks/data/account';
+import { useBests } from '../../../hooks/data/records';
 import { useExerciseSessions } from '../../../hooks/data/workouts';
 import { usePremium } from '../../../hooks/premium/usePremium';
 import { useOpenWorkout } from '../../../hooks/progress/useOpenWorkout';
@@ -17,9 +18,10 @@ export function RepBests({ exerciseId, today }: { exerciseId: string; today: Day
   const unit = useUnit();
   const open = useOpenWorkout();
   const { firstOpenDay } = usePremium();
+  const records = useBests()[exerciseId] ?? {};
   const sessions = useExerciseSessions(exerciseId);
   if (!sessions.data) return <Unread stored={sessions} count={5} height={60} />;
-  const bests = bestByReps(sessions.data);
+  const bests = bestByReps(sessions.data, records);
   if (bests.length === 0) {
     return (
       <EmptyState

@@ -1,6 +1,6 @@
 import { liftOf } from '@rackmates/core/live/conversion';
 import type { Draft } from '@rackmates/core/live/draft';
-import { guessNext, situationOf } from '@rackmates/core/live/guessing';
+import { previewNextRow, situationOf } from '@rackmates/core/live/guessing';
 import type { Spot } from '@rackmates/core/live/order';
 import { isGoldKey, repKeys, weightKeys } from '@rackmates/core/prediction/keys';
 import { useMemo } from 'react';
@@ -21,7 +21,7 @@ export function useOffer(draft: Draft, { block, row }: Spot) {
   const repCounts = useMemo(() => repKeys(sessions ?? []), [sessions]);
   return useMemo(() => {
     const situation = situationOf(draft, block, past, unit);
-    const { load = null, reps = null } = row ?? guessNext(situation) ?? {};
+    const { load, reps } = row ?? previewNextRow(draft, block, past, unit);
     const isGold = (count: number) =>
       load !== null && isGoldKey(bests ?? {}, liftOf(block, { load, reps: count }));
     return { load, reps, loads: weightKeys(situation, load), repCounts, goldReps: repCounts.filter(isGold) };

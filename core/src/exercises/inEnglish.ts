@@ -1,5 +1,6 @@
 import { french } from './glossary/french';
 import { german } from './glossary/german';
+import { italian } from './glossary/italian';
 import { portuguese } from './glossary/portuguese';
 import { spanish } from './glossary/spanish';
 import { singularWords } from './nameWords';
@@ -40,7 +41,7 @@ let translators: ReturnType<typeof createTranslator>[] | undefined;
 
 /** Hevy exports names in the phone's language. Words that the best-fitting glossary lacks stay as they are. */
 export function inEnglish(name: string): string {
-  translators ??= [spanish, portuguese, french, german].map(createTranslator);
+  translators ??= [spanish, portuguese, french, german, italian].map(createTranslator);
   return translators
     .map((translate) => translate(name))
     .reduce((best, next) => (next.known > best.known ? next : best), { text: name, known: 0 }).text;

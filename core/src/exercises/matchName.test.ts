@@ -57,3 +57,11 @@ test.each([
   'Dumbbell',
   '',
 ])('a near miss is no match: “%s”', (name) => expect(matchBuiltIn(name)).toBeUndefined());
+
+test.each([
+  ['Panca Piana (Bilanciere)', 'bench-press'],
+  ['Stacco da Terra Rumeno (Bilanciere)', 'romanian-deadlift'],
+  ['Trazione (Assistita)', 'assisted-pull-up'],
+])('the Italian name “%s” matches %s', (name, expectedId) => {
+  expect(matchBuiltIn(name)?.id).toBe(expectedId);
+});

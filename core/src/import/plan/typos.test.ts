@@ -39,3 +39,7 @@ test('records are judged at their own dates against those the account already ha
   expect(recordsOf(imported)).toEqual([100, 90, 95, 102.5]);
   expect(imported.entries[1].achievedAt).toBe(new Date(2026, 2, 10, 18).getTime());
 });
+
+test('a first set over three times the weight of every following session is a suspected typo', async () => {
+  expect(typosOf(await importText(sessions(225, 22.5, 25, 27.5)))).toEqual([225]);
+});

@@ -27,6 +27,14 @@ function isBorneOut(lift: Lift, kind: RecordKind, laterSessions: Bests[]) {
   return near.length >= BORNE_OUT.by;
 }
 
+/** An exercise's first set has no record to compare with, so it is compared with the following sessions. */
+function exceedsLaterSessions(lift: Lift, laterSessions: Bests[]) {
+  return (
+    laterSessions.length >= BORNE_OUT.by &&
+    laterSessions.every((bests) => suspectedSlip(bests, lift, false) !== null)
+  );
+}
+
 /** The sets that the app would have asked about, had they been logged here. Oldest first. */
 export async function findTypos(
   workouts: readonly FileWorkout[],
@@ -57,9 +65,13 @@ export async function findTypos(
       const exercise = exerciseOf(set.exercise);
       const lift = liftOf(set, exercise);
       const bests = book.bestsOf(exercise.id);
-      if (Object.keys(bests).length === 0) firstTrainedIn.set(exercise.id, workout);
+      const isFirstSet = Object.keys(bests).length === 0;
+      if (isFirstSet) firstTrainedIn.set(exercise.id, workout);
       const leap = suspectedSlip(bests, lift, firstTrainedIn.get(exercise.id) !== workout);
-      if (leap && !isBorneOut(lift, leap, sessionsAfter(workout, exercise.id))) {
+      const isTypo = leap
+        ? !isBorneOut(lift, leap, sessionsAfter(workout, exercise.id))
+        : isFirstSet && lift.weightKg > 0 && exceedsLaterSessions(lift, sessionsAfter(workout, exercise.id));
+      if (isTypo) {
         typos.push({ row: set.row, day: workout.day, exercise, lift, bests });
       } else {
         book.raise(exercise.id, lift);

@@ -2,6 +2,9 @@ import { plainName } from '../../exercises/nameWords';
 import type { Unit } from '../../weights/units';
 import type { Source } from './exportFile';
 
+const KG_COLUMN_NAMES = ['weight kg', 'weight kgs', 'kg'];
+const LB_COLUMN_NAMES = ['weight lb', 'weight lbs', 'lb', 'lbs'];
+
 /** Each field's column names in the four apps, without case or punctuation. */
 const COLUMN_NAMES = {
   workoutNumber: ['workout'],
@@ -17,7 +20,9 @@ const COLUMN_NAMES = {
   superset: ['superset id', 'superset'],
   order: ['set order', 'set index'],
   label: ['set type'],
-  weight: ['weight', 'weight kg', 'weight kgs', 'weight lb', 'weight lbs', 'kg', 'lb', 'lbs'],
+  weight: ['weight', ...KG_COLUMN_NAMES, ...LB_COLUMN_NAMES],
+  kg: KG_COLUMN_NAMES,
+  lb: LB_COLUMN_NAMES,
   assistance: ['assistance'],
   unit: ['weight unit'],
   reps: ['reps'],

@@ -41,6 +41,8 @@ export function findLayout(text: string): Layout {
   const opening = text.slice(0, OPENING.characters);
   if (opening.trim() === '') throw new UnreadableExport('This file is empty.');
   for (const separator of SEPARATORS) {
+    // A quote directly after the bare separator shows that the trailing space is not part of it.
+    if (separator.endsWith(' ') && opening.includes(`${separator.trim()}"`)) continue;
     const rows = Papa.parse<string[]>(opening, {
       delimiter: separator,
       newline: '\n',

@@ -150,3 +150,34 @@ test('a file over 50 MB is refused by its size', () => {
   expect(() => checkFileSize(50_000_000)).not.toThrow();
   expect(() => checkFileSize(50_000_001)).toThrow(/over 50 MB/);
 });
+
+test('a kilogram weight converted from pounds is marked as typed in lb', async () => {
+  expect(await setsOf(strongFile({ weight: 19.27767573 }, { weight: 13.75 }))).toMatchObject([
+    { weightKg: 19.277676, typedIn: 'lb' },
+    { weightKg: 13.75, typedIn: 'kg' },
+  ]);
+});
+
+test('with a kg and a lb column, each row is read from the column that is filled', async () => {
+  const text = [
+    'Date,Exercise,Category,Weight (kg),Weight (lbs),Reps,Distance',
+    '2026-03-02,Squat,Legs,100,220.46,5,',
+    '2026-03-02,Squat,Legs,,225,5,',
+  ].join('\n');
+  expect(await setsOf(text)).toMatchObject([
+    { weightKg: 100, typedIn: 'kg' },
+    { weightKg: 102.058283, typedIn: 'lb' },
+  ]);
+});
+
+test('titles that differ only in punctuation belong to one workout', async () => {
+  const { workouts } = await readWhole(strongFile({ title: 'Push' }, { title: 'Push.' }));
+  expect(workouts).toHaveLength(1);
+});
+
+test('a header with spaces after its commas does not change the separator of quoted rows', async () => {
+  const original = sampleExport('hevy-lb.csv');
+  const [header, ...rows] = original.split('\n');
+  const respaced = [header.replaceAll('"', '').replaceAll(',', ', '), ...rows].join('\n');
+  expect(await readWhole(respaced)).toEqual(await readWhole(original));
+});

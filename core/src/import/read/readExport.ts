@@ -1,3 +1,4 @@
+import { plainName } from '../../exercises/nameWords';
 import type { Day } from '../../time/day';
 import type { Unit } from '../../weights/units';
 import { flatOut, forEachPaced, stageOf, type Pace } from '../pace';
@@ -77,7 +78,7 @@ export async function readExport(
     const exercise = exerciseOf(row);
     if (exercise.name === '') return 'name';
 
-    const key = `${start.instant} ${sheet.cell(row, 'workoutNumber') || foldName(sheet.cell(row, 'title'))}`;
+    const key = `${start.instant} ${sheet.cell(row, 'workoutNumber') || plainName(sheet.cell(row, 'title'))}`;
     const workout = gathered.get(key) ?? gatherWorkout(sheet, row, start);
     gathered.set(key, workout);
     // Until the unit is known, pounds keep every row that either unit would.

@@ -30,6 +30,7 @@ export interface DevServer {
   devStores: DevStores;
   routes: ServedRoute[];
   socketEvents: string[];
+  getOpenApiDocument: () => object;
   /** Runs every periodic job once. */
   runJobs: () => Promise<void>;
   close: () => Promise<void>;
@@ -43,7 +44,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const clock = createMovableClock();
   const inbox = createInbox(onMail);
   const devStores = await startDevStores(clock);
-  const { context, routes, socketEvents, jobs, listen, close } = await buildServer(
+  const { context, routes, socketEvents, jobs, openApi, listen, close } = await buildServer(
     { settings, clock, mailer: inbox, stores: devStores.stores },
     (built) => [inboxFeature(inbox), devStores.feature(built), rivalryDevFeature(built)],
   );
@@ -58,6 +59,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     devStores,
     routes,
     socketEvents,
+    getOpenApiDocument: openApi,
     async runJobs() {
       for (const job of jobs) await job.run();
     },

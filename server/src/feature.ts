@@ -14,6 +14,8 @@ export interface WorkoutChanged {
   before: SyncedWorkout | null;
   /** Null when it was deleted. */
   after: SyncedWorkout | null;
+  /** Workouts that finish later in the same sync batch. Their rows are already written. */
+  laterFinishedIds: string[];
 }
 
 /** One part of the product, as the server runs it. Hooks query through `tx`, never through the pool. */

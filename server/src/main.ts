@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { SECOND } from '@rackmates/core/time/spans';
-import { connectStores } from './billing/stores';
 import { buildServer } from './buildServer';
 import { scheduleJobs } from './jobs';
-import { createSmtpMailer } from './mail/smtpMailer';
 import { migrateDatabase } from './migrations';
-import { readSettings, settingsSchema, type Settings } from './settings';
+import { createProductionServices } from './productionServices';
+import type { Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 20 * SECOND;
 
@@ -25,13 +24,8 @@ async function prepareFolder(path: string) {
 }
 
 async function runUntilSignalled() {
-  const { SMTP_URL, MAIL_FROM, ...settings } = readSettings(settingsSchema, process.env);
-  const server = await buildServer({
-    settings,
-    clock: Date,
-    mailer: createSmtpMailer(SMTP_URL, MAIL_FROM),
-    stores: connectStores(process.env),
-  });
+  const server = await buildServer(createProductionServices(process.env));
+  const { settings } = server.context;
   await prepareFolder(settings.MEDIA_DIR).catch(blame('MEDIA_DIR'));
   await migrateDatabase(settings.DATABASE_URL).catch(blame('DATABASE_URL'));
   const signalled = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

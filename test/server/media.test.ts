@@ -1,4 +1,5 @@
-import { existsSync } from 'node:fs';
+import { randomUUID } from 'node:crypto';
+import { existsSync, rmSync } from 'node:fs';
 import { DAY } from '@rackmates/core/time/spans';
 import { userRoutes } from '@rackmates/core/users/contract';
 import { makeFriends, postSelfie, uploadJpeg } from '@rackmates/dev/sampleCrew/social/acts';
@@ -6,6 +7,8 @@ import { signUp } from '@rackmates/dev/server/signUp';
 import { unfriend } from '@rackmates/mobile/src/api/crew';
 import { deletePost, fetchFeed } from '@rackmates/mobile/src/api/posts';
 import { photoPath } from '@rackmates/server/media/store';
+import { photos } from '@rackmates/server/media/tables';
+import { posts } from '@rackmates/server/posts/tables';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { liftersNamed } from '../support/lifters';
@@ -100,4 +103,39 @@ test('an upload that is never posted is deleted after a day', async () => {
   server.clock.advance(DAY);
   await server.runJobs();
   expect(photos.map(isStored)).toEqual([true, false]);
+});
+
+test('a post whose photo file is missing returns 404', async () => {
+  const ada = await signUp(server);
+  const post = await trainAndPost(ada);
+  rmSync(photoPath(server.context, post.imageKey));
+  expect((await download(server, ada, post)).status).toBe(404);
+});
+
+async function insertPhotoRows(ownerId, photoCount, heldUntil) {
+  const rows = Array.from({ length: photoCount }, () => ({
+    key: randomUUID(),
+    ownerId,
+    aspect: 1,
+    heldUntil,
+  }));
+  await server.context.db.insert(photos).values(rows);
+  return rows;
+}
+
+test('an upload returns 429 when the account has 50 unposted photos', async () => {
+  const ada = await signUp(server);
+  await insertPhotoRows(ada.me.id, 50, server.clock.now() + DAY);
+  expect(await refusalOf(uploadJpeg(ada, await aPhoto().toBuffer()))).toMatchObject({ status: 429 });
+});
+
+test('the 51st post in 24 hours returns 429', async () => {
+  const ada = await signUp(server);
+  const { workoutId } = await trainAndPost(ada);
+  const photoRows = await insertPhotoRows(ada.me.id, 49, null);
+  const postFields = { userId: ada.me.id, workoutId, caption: '', createdAt: server.clock.now() };
+  await server.context.db
+    .insert(posts)
+    .values(photoRows.map(({ key }) => ({ ...postFields, id: randomUUID(), imageKey: key })));
+  expect(await refusalOf(trainAndPost(ada))).toMatchObject({ status: 429 });
 });

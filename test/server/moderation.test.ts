@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { workoutEdit } from '@rackmates/core/sync/change';
 import { say, startRivalry } from '@rackmates/dev/sampleCrew/rivalries/acts';
 import { comment, makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
 import { fetchCrew, searchLifters } from '@rackmates/mobile/src/api/crew';
@@ -8,12 +9,14 @@ import { fetchMessages } from '@rackmates/mobile/src/api/rivalries';
 import { photoPath } from '@rackmates/server/media/store';
 import { readCommand } from '@rackmates/server/moderation/command';
 import { reports } from '@rackmates/server/moderation/tables';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { train } from '../support/competing';
 import { liftersNamed } from '../support/lifters';
 import { trainAndPost } from '../support/posting';
-import { beat } from '../support/presence';
+import { beat, overhear } from '../support/presence';
 import { refusalOf } from '../support/refusalOf';
 import { startTestServer, type TestServer } from '../support/testServer';
+import { pushChanges } from '../support/training';
 
 let server: TestServer;
 beforeAll(async () => {
@@ -59,7 +62,7 @@ test('the operator lists reports, and removes a post with its photo for everyone
   await report(cy, 'post', post.id);
   const photo = photoPath(server.context, post.imageKey);
   expect(await operate('list')).toContain(
-    `post  @${ada.me.handle}  spam  reported by @${bo.me.handle}\n    "Buy pills\\u001b[2J"\n    ${photo}`,
+    `post  @${ada.me.handle}  spam  reported by @${bo.me.handle}\n    "Buy pills\\u001b[2J [Workout: Push]"\n    ${photo}`,
   );
 
   await operate('remove', await firstOpenReport());
@@ -89,6 +92,58 @@ test('a suspended account is signed out and vanishes, until it is reinstated', a
 
   await operate('reinstate', ada.me.handle);
   expect(await postsSeenBy(bo)).toBe(1);
+});
+
+test('reinstating an account does not restore its revoked sessions', async () => {
+  await operate('suspend', ada.me.handle);
+  await operate('reinstate', ada.me.handle);
+  expect(await refusalOf(fetchCrew(ada.api))).toMatchObject({ status: 401 });
+});
+
+test('chat messages of a suspended account are hidden', async () => {
+  const { id } = await startRivalry(server, ada, [bo]);
+  await say(ada, id, 'Rude');
+  await operate('suspend', ada.me.handle);
+  expect((await fetchMessages(bo.api, id)).messages).toEqual([]);
+});
+
+test('delete removes a suspended account and its photos', async () => {
+  await operate('suspend', ada.me.handle);
+  await operate('delete', ada.me.handle);
+  expect(existsSync(photoPath(server.context, post.imageKey))).toBe(false);
+  await expect(operate('reinstate', ada.me.handle)).rejects.toThrow('Nobody has the handle');
+});
+
+test('delete rejects an account that is not suspended', async () => {
+  await expect(operate('delete', ada.me.handle)).rejects.toThrow('is not suspended');
+});
+
+test('a reported user’s comment sends no notification to the reporter', async () => {
+  await report(ada, 'person', bo.me.id);
+  const getEvents = await overhear(server, ada);
+  await comment(bo, post.id, 'Rude');
+  await comment(cy, post.id, 'Nice');
+  expect(await getEvents('push:message')).toMatchObject([{ body: 'Nice' }]);
+});
+
+describe('a reported workout card', () => {
+  let rivalry, workout;
+  beforeEach(async () => {
+    rivalry = await startRivalry(server, ada, [bo]);
+    workout = await train(server, ada, { name: 'Rude name' });
+    const [card] = (await fetchMessages(bo.api, rivalry.id)).messages;
+    await report(bo, 'message', card.id);
+  });
+
+  test('is listed with the workout name', async () => {
+    expect(await operate('list')).toContain('[Workout: Rude name]');
+  });
+
+  test('is not recreated by an edit after the operator removes it', async () => {
+    await operate('remove', await firstOpenReport());
+    await pushChanges(ada.api, workoutEdit({ ...workout, note: 'Edited' }, [], workout));
+    expect((await fetchMessages(ada.api, rivalry.id)).messages).toEqual([]);
+  });
 });
 
 test('the operator is told of a slip', async () => {

@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@rackmates/core/time/spans';
 import { makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
 import { fetchCheers, fetchCrew, postCheer } from '@rackmates/mobile/src/api/crew';
+import { deleteMe } from '@rackmates/mobile/src/api/me';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { aWorkout } from '../../core/test/builders';
 import { connectSocket } from '../support/connectSocket';
@@ -126,4 +127,18 @@ test('a cheer waits for a phone that sleeps, and goes when its workout is delete
 
   await pushChanges(ada.api, { kind: 'deletion', id: workout.id, entries: [] });
   expect(await fetchCheers(ada.api, workout.id)).toEqual([]);
+});
+
+test('presence survives a provisional finish caused by a device clock 5 hours behind', async () => {
+  const workout = aWorkout({ state: 'live', startedAt: server.clock.now() - 5 * HOUR, endedAt: null });
+  await pushChanges(ada.api, wholeWorkout(workout));
+  await server.runJobs();
+  await beat(ada, { workoutId: workout.id });
+  expect(await seenByBo()).toMatchObject([{ workoutId: workout.id }]);
+});
+
+test('friends receive crew:changed when an account is deleted', async () => {
+  const getEvents = await overhear(server, bo);
+  await deleteMe(ada.api);
+  expect(await getEvents('crew:changed')).toEqual([{ userId: ada.me.id }]);
 });

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { leadChange } from '@rackmates/core/rivalries/lead';
 import { workoutEdit } from '@rackmates/core/sync/change';
-import { say, startRivalry } from '@rackmates/dev/sampleCrew/rivalries/acts';
+import { challenge, say, startRivalry } from '@rackmates/dev/sampleCrew/rivalries/acts';
 import { block } from '@rackmates/mobile/src/api/crew';
 import { deliverMessage } from '@rackmates/mobile/src/api/messageDelivery';
-import { fetchMessages, markChatRead } from '@rackmates/mobile/src/api/rivalries';
+import { fetchMessages, joinRivalry, markChatRead } from '@rackmates/mobile/src/api/rivalries';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { aWorkout } from '../../core/test/builders';
 import { readRivalry, train, volumeOf } from '../support/competing';
 import { liftersNamed } from '../support/lifters';
+import { overhear } from '../support/presence';
 import { refusalOf } from '../support/refusalOf';
 import { startTestServer, type TestServer } from '../support/testServer';
 import { pushChanges, wholeWorkout } from '../support/training';
@@ -77,4 +79,29 @@ test('after a block, the two see none of each other’s lines and cards, and the
   const authors = async (lifter) => (await chatOf(lifter)).map(({ author }) => author.displayName);
   expect(await Promise.all([theo, omar, noor].map(authors))).toEqual([['Theo'], ['Omar'], ['Omar', 'Theo']]);
   expect(await Promise.all([theo, omar, noor].map(unreadOf))).toEqual([0, 0, 2]);
+});
+
+test.each([
+  { volumeKg: 600, expected: ['behind', 'tookLead'] },
+  { volumeKg: 1500, expected: ['tookLead', 'ahead'] },
+])(
+  'two $volumeKg kg workouts in one sync batch get the lead changes $expected',
+  async ({ volumeKg, expected }) => {
+    await train(server, noor, { state: 'live', ...volumeOf(1000) });
+    const now = server.clock.now();
+    const createChange = () =>
+      wholeWorkout(aWorkout({ startedAt: now, endedAt: now, ...volumeOf(volumeKg) }));
+    await pushChanges(theo.api, createChange(), createChange());
+    const oldestFirst = (await chatOf(omar)).reverse();
+    expect(oldestFirst.map(({ card }) => leadChange(card))).toEqual(expected);
+  },
+);
+
+test('joining sends no notification to a member who blocked the joiner', async () => {
+  const { id } = await challenge(server, noor, [theo, omar]);
+  await joinRivalry(theo.api, id);
+  await block(theo.api, omar.me.id);
+  const getEvents = await overhear(server, theo);
+  await joinRivalry(omar.api, id);
+  expect(await getEvents('push:message')).toEqual([]);
 });

@@ -17,11 +17,11 @@ export async function overhear(server: DevServer, lifter: SignedUp, connectedTo 
   const socket = await connectSocket(connectedTo, lifter.token);
   const heard = [];
   socket.onAny((name, payload) => heard.push({ name, payload }));
-  return async (wanted: string) => {
-    // Events keep their order, so once this one is in, nothing earlier is still on its way.
-    const marker = new Promise((resolve) => socket.once('rivalry:changed', resolve));
-    server.context.realtime.emit([lifter.me.id], 'rivalry:changed', { rivalryId: 'marker' });
+  return async (eventName: string) => {
+    // Events are delivered in order, so all earlier events have arrived once the marker has.
+    const marker = new Promise((resolve) => socket.once('test:marker', resolve));
+    server.context.realtime.emit([lifter.me.id], 'test:marker', {});
     await marker;
-    return heard.filter(({ name }) => name === wanted).map(({ payload }) => payload);
+    return heard.filter(({ name }) => name === eventName).map(({ payload }) => payload);
   };
 }

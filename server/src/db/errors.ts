@@ -21,6 +21,8 @@ const PASSING_STATES = /^(08|40|53|57)/;
 // The driver gives these no code.
 const LOST_CONNECTION = /^Connection terminated|not queryable|when trying to connect/;
 const NETWORK_CALLS = new Set<unknown>(['connect', 'getaddrinfo', 'read', 'write']);
+// File errors also carry the `read` or `write` syscall.
+const DISK_ERROR_CODES = new Set<unknown>(['ENOSPC', 'EDQUOT', 'EIO']);
 
 /** The same request should succeed once PostgreSQL is back. */
 export function isDatabaseAway(error: unknown): boolean {
@@ -28,5 +30,6 @@ export function isDatabaseAway(error: unknown): boolean {
   if (cause instanceof DatabaseError) return PASSING_STATES.test(cause.code ?? '');
   if (cause instanceof AggregateError) return cause.errors.some(isDatabaseAway);
   if (!(cause instanceof Error)) return false;
+  if ('code' in cause && DISK_ERROR_CODES.has(cause.code)) return false;
   return LOST_CONNECTION.test(cause.message) || ('syscall' in cause && NETWORK_CALLS.has(cause.syscall));
 }

@@ -6,6 +6,7 @@ import { friendsTraining } from '../presence/queries';
 import { figuresOf } from './figures';
 import { blockedBy, circleOf, findPerson, matchPeople, searchPeople } from './people';
 import { befriend, block, unblock, unfriend } from './service';
+import { friendIds } from './visibility';
 
 const REQUESTS_PER_MINUTE = 300;
 const CONTACT_MATCHES_PER_MINUTE = 10;
@@ -50,6 +51,11 @@ export const friendsFeature = (context: Context): Feature => ({
     serve(crewRoutes.blocked, async ({ user }) => ({ people: await blockedBy(db, user.id) }));
     serve(crewRoutes.block, ({ user, params }) => block(context, user, params.userId));
     serve(crewRoutes.unblock, ({ user, params }) => unblock(context, user, params.userId));
+  },
+
+  async beforeAccountDeleted(user, { tx, afterCommit }) {
+    const recipientIds = await friendIds(tx, user.id);
+    afterCommit(() => context.realtime.emit(recipientIds, 'crew:changed', { userId: user.id }));
   },
 
   exportAccount: async (user, tx) => ({

@@ -51,9 +51,13 @@ const selectBlockedIds = prepared('blocked_ids', (db, slot: Slot<{ userId: strin
   db.select().from(blockedEitherWay(slot('userId')).as('blocked')),
 );
 
-const blockedIds = async (db: Database, userId: string): Promise<string[]> =>
+export const blockedIds = async (db: Database, userId: string): Promise<string[]> =>
   (await selectBlockedIds(db, { userId })).map(({ id }) => id);
 
 /** Holds for the rows of `users` that the viewer may know of. */
 export const visibleTo = (viewerId: string | SQL) =>
   and(isNull(users.suspendedAt), notBlocked(viewerId, users.id));
+
+/** SQL predicate that is false when the account in the `userId` column is suspended. */
+export const excludeSuspended = (userId: Column): SQL =>
+  sql`not exists (select from ${users} account where account.id = ${userId} and account.suspended_at is not null)`;

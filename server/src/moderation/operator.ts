@@ -1,7 +1,7 @@
-import { normalHandle } from '@rackmates/core/users/contract';
 import { and, eq, isNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { photoPath, sweepPhotos, type PhotoStore } from '../media/store';
+import type { Context } from '../context';
+import { photoPath, sweepPhotos } from '../media/store';
 import { comments, posts } from '../posts/tables';
 import { rivalryMessages } from '../rivalries/tables';
 import { users } from '../users/tables';
@@ -12,9 +12,9 @@ const CONTENT = { post: posts, comment: comments, message: rivalryMessages };
 /** Quoted, with no control character left that could command the operator's terminal. */
 const quoted = (words: string) => JSON.stringify(words).replace(/\p{Cc}/gu, '');
 
-export async function listReports(store: PhotoStore): Promise<string> {
+export async function listReports(context: Context): Promise<string> {
   const reporters = alias(users, 'reporters');
-  const open = await store.db
+  const open = await context.db
     .select({ report: reports, author: users.handle, reporter: reporters.handle, imageKey: posts.imageKey })
     .from(reports)
     .innerJoin(users, eq(users.id, reports.authorId))
@@ -26,13 +26,13 @@ export async function listReports(store: PhotoStore): Promise<string> {
     ({ report: { id, kind, reason, words, createdAt }, author, reporter, imageKey }) => [
       `${id}  ${new Date(createdAt).toISOString()}  ${kind}  @${author}  ${reason}  reported by @${reporter}`,
       `    ${quoted(words)}`,
-      ...(imageKey ? [`    ${photoPath(store, imageKey)}`] : []),
+      ...(imageKey ? [`    ${photoPath(context, imageKey)}`] : []),
     ],
   );
   return lines.join('\n') || 'No report is open.';
 }
 
-async function findReport({ db }: PhotoStore, number: string) {
+async function findReport({ db }: Context, number: string) {
   const [report] = /^\d{1,9}$/.test(number)
     ? await db
         .select()
@@ -43,41 +43,26 @@ async function findReport({ db }: PhotoStore, number: string) {
   return report;
 }
 
-async function closeReportsOn({ db, clock }: PhotoStore, { kind, targetId }: typeof reports.$inferSelect) {
+async function closeReportsOn({ db, clock }: Context, { kind, targetId }: typeof reports.$inferSelect) {
   await db
     .update(reports)
     .set({ closedAt: clock.now() })
     .where(and(eq(reports.kind, kind), eq(reports.targetId, targetId), isNull(reports.closedAt)));
 }
 
-export async function closeReport(store: PhotoStore, number: string): Promise<string> {
-  const report = await findReport(store, number);
-  await closeReportsOn(store, report);
+export async function closeReport(context: Context, number: string): Promise<string> {
+  const report = await findReport(context, number);
+  await closeReportsOn(context, report);
   return `Closed the reports on that ${report.kind}.`;
 }
 
-export async function removeReported(store: PhotoStore, number: string): Promise<string> {
-  const report = await findReport(store, number);
+export async function removeReported(context: Context, number: string): Promise<string> {
+  const report = await findReport(context, number);
   if (report.kind === 'person')
     throw new Error(`Report ${number} is about a person. Use suspend, then close.`);
   const table = CONTENT[report.kind];
-  await store.db.delete(table).where(eq(table.id, report.targetId));
-  await sweepPhotos(store, report.authorId);
-  await closeReportsOn(store, report);
+  await context.db.delete(table).where(eq(table.id, report.targetId));
+  await sweepPhotos(context, report.authorId);
+  await closeReportsOn(context, report);
   return `Removed the ${report.kind} and closed its reports.`;
-}
-
-/** A suspended account is signed out everywhere, and vanishes for everyone with all that it posted. */
-export async function setSuspended(
-  { db, clock }: PhotoStore,
-  typed: string,
-  isSuspended: boolean,
-): Promise<string> {
-  const handle = normalHandle(typed);
-  const { rowCount } = await db
-    .update(users)
-    .set({ suspendedAt: isSuspended ? clock.now() : null })
-    .where(eq(users.handle, handle));
-  if (!rowCount) throw new Error(`Nobody has the handle @${handle}.`);
-  return `@${handle} is ${isSuspended ? 'suspended' : 'reinstated'}.`;
 }

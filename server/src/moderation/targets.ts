@@ -7,6 +7,7 @@ import { comments, posts } from '../posts/tables';
 import { requireMember } from '../rivalries/chat';
 import { rivalryMessages } from '../rivalries/tables';
 import { users } from '../users/tables';
+import { workouts } from '../workouts/tables';
 
 interface Target {
   authorId: string;
@@ -15,11 +16,17 @@ interface Target {
 
 type FindTarget = (db: Database, viewerId: string, id: string) => Promise<Target | undefined>;
 
+/** Posts and cards display the workout's name, which is user text, so a report includes it. */
+async function describeWorkout(db: Database, workoutId: string): Promise<string> {
+  const [workout] = await db.select({ name: workouts.name }).from(workouts).where(eq(workouts.id, workoutId));
+  return `[Workout: ${workout?.name ?? ''}]`;
+}
+
 /** Content can be reported only by someone who can see it. */
 export const FIND_TARGET: Record<ReportKind, FindTarget> = {
   async post(db, viewerId, id) {
-    const { authorId, caption } = await requirePost(db, viewerId, eq(posts.id, id));
-    return { authorId, words: caption };
+    const { authorId, caption, workoutId } = await requirePost(db, viewerId, eq(posts.id, id));
+    return { authorId, words: `${caption} ${await describeWorkout(db, workoutId)}` };
   },
 
   async comment(db, viewerId, id) {
@@ -37,8 +44,10 @@ export const FIND_TARGET: Record<ReportKind, FindTarget> = {
       .select()
       .from(rivalryMessages)
       .where(and(eq(rivalryMessages.id, id), notBlocked(viewerId, rivalryMessages.userId)));
-    if (line) await requireMember(db, viewerId, line.rivalryId);
-    return line && { authorId: line.userId, words: line.body ?? 'A workout card' };
+    if (!line) return undefined;
+    await requireMember(db, viewerId, line.rivalryId);
+    const words = line.workoutId ? await describeWorkout(db, line.workoutId) : (line.body ?? '');
+    return { authorId: line.userId, words };
   },
 
   // A block is no shelter: either side of one can still report the other.

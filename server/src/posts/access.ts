@@ -27,7 +27,13 @@ export const commentSeenBy = (viewerId: string) =>
 /** Refuses alike a post that does not exist and one that the viewer may not see. */
 export async function requirePost(db: Database, viewerId: string, which: SQL) {
   const [post] = await db
-    .select({ id: posts.id, authorId: posts.userId, imageKey: posts.imageKey, caption: posts.caption })
+    .select({
+      id: posts.id,
+      authorId: posts.userId,
+      imageKey: posts.imageKey,
+      caption: posts.caption,
+      workoutId: posts.workoutId,
+    })
     .from(posts)
     .innerJoin(users, unreportedPost(viewerId))
     .where(and(which, authorSeenBy(db, viewerId)));

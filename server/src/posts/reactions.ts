@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { violates } from '../db/errors';
 import { inCrewOf } from '../friends/visibility';
 import { notFound } from '../http/Refused';
+import { hasOpenReport } from '../moderation/hidden';
 import type { User } from '../users/tables';
 import { postGone, requirePost } from './access';
 import { comments, likes, posts } from './tables';
@@ -20,9 +21,15 @@ async function tellInvolved({ db, realtime }: Context, actor: User, post: Pick<S
   realtime.emit([...involved], 'feed:changed', { postId: post.id });
 }
 
-function notifyAuthor({ realtime }: Context, actor: User, post: SeenPost, deed: string, body: string) {
-  if (actor.id === post.authorId) return;
-  const title = `${actor.displayName} ${deed} your selfie`;
+async function notifyAuthor(
+  { db, realtime }: Context,
+  actor: User,
+  post: SeenPost,
+  verb: string,
+  body: string,
+) {
+  if (actor.id === post.authorId || (await hasOpenReport(db, post.authorId, actor.id))) return;
+  const title = `${actor.displayName} ${verb} your selfie`;
   realtime.emit([post.authorId], 'push:message', { topic: 'crew', title, body, path: `/posts/${post.id}` });
 }
 
@@ -40,7 +47,7 @@ export async function like(context: Context, user: User, postId: string): Promis
     .catch(unlessDeleted('likes_post_id_posts_id_fk'));
   if (!rowCount) return;
   await tellInvolved(context, user, post);
-  notifyAuthor(context, user, post, 'liked', post.caption);
+  await notifyAuthor(context, user, post, 'liked', post.caption);
 }
 
 export async function unlike(context: Context, user: User, postId: string): Promise<void> {
@@ -65,7 +72,7 @@ export async function addComment(
     .catch(unlessDeleted('comments_post_id_posts_id_fk'));
   if (!rowCount) return;
   await tellInvolved(context, user, post);
-  notifyAuthor(context, user, post, 'commented on', comment.body);
+  await notifyAuthor(context, user, post, 'commented on', comment.body);
 }
 
 /** A lifter's own words are theirs to delete, even on a post that they can no longer see. */

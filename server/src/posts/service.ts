@@ -1,16 +1,19 @@
 import type { RouteRequest } from '@rackmates/core/api/contract';
 import type { postRoutes } from '@rackmates/core/posts/contract';
+import { DAY, HOUR } from '@rackmates/core/time/spans';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../context';
 import { inTransaction } from '../db/transaction';
 import { friendIds } from '../friends/visibility';
-import { notFound } from '../http/Refused';
+import { notFound, tooManyRequests } from '../http/Refused';
 import { sweepPhotos } from '../media/store';
 import { photos } from '../media/tables';
 import { lockUser } from '../users/profiles';
 import { workouts } from '../workouts/tables';
 import { postGone } from './access';
 import { posts } from './tables';
+
+const MAX_POSTS_PER_DAY = 50;
 
 type NewPost = RouteRequest<typeof postRoutes.create>['body'];
 
@@ -35,6 +38,12 @@ export const createPost = (context: Context, userId: string, post: NewPost): Pro
       throw notFound('A selfie needs a finished workout, and that one is gone.');
 
     const now = context.clock.now();
+    const recentPostCount = await tx.$count(
+      posts,
+      and(eq(posts.userId, userId), gt(posts.createdAt, now - DAY)),
+    );
+    if (recentPostCount >= MAX_POSTS_PER_DAY) throw tooManyRequests(HOUR);
+
     const { rowCount } = await tx
       .update(photos)
       .set({ heldUntil: null })

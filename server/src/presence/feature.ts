@@ -15,7 +15,8 @@ export const presenceFeature = (context: Context): Feature => ({
   jobs: [{ name: 'announce lapsed presence', everyMs: 10 * SECOND, run: () => announceLapses(context) }],
 
   async onWorkoutChanged({ user, workoutId, after }, { tx, afterCommit }) {
-    if (after?.state === 'live') return;
+    // A provisional finish can result from a slow device clock while the user is still training.
+    if (after?.state === 'live' || after?.provisional) return;
     const { rowCount } = await tx
       .delete(presence)
       .where(and(eq(presence.userId, user.id), eq(presence.workoutId, workoutId)));

@@ -1,6 +1,6 @@
 import type { Heartbeat } from '@rackmates/core/crew/contract';
 import { MAX_LIVE_MS } from '@rackmates/core/workouts/forgotten';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, not } from 'drizzle-orm';
 import type { Context } from '../context';
 import { prepared, type Slot } from '../db/prepared';
 import { inTransaction } from '../db/transaction';
@@ -38,7 +38,7 @@ const selectEndings = prepared('workout_endings', (db, slot: Slot<Beat>) =>
   db
     .select({ id: workouts.id })
     .from(workouts)
-    .where(and(eq(workouts.id, slot('workoutId')), ne(workouts.state, 'live')))
+    .where(and(eq(workouts.id, slot('workoutId')), ne(workouts.state, 'live'), not(workouts.provisional)))
     .unionAll(
       db
         .select({ id: deletedWorkouts.id })

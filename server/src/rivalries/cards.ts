@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { Transaction } from '../db/transaction';
+import type { WorkoutChanged } from '../feature';
 import { announceChange, announceMessage } from './announce';
 import { rankMembers, readMembers } from './members';
 import { appendLine, findMessage } from './messages';
@@ -38,23 +39,37 @@ export async function keepCard(
   context: Context,
   transaction: Transaction,
   rivalry: RivalryRow,
-  workout: { userId: string; workoutId: string },
+  { user, workoutId, before, after, laterFinishedIds }: WorkoutChanged,
 ): Promise<void> {
   const { tx, afterCommit } = transaction;
-  const isThisOne = ({ workoutId }: { workoutId: string }) => workoutId === workout.workoutId;
-  if (!(await sessionsIn(tx, rivalry, workout.userId)).some(isThisOne)) {
-    return removeCards(context, transaction, workout.workoutId, rivalry.id);
+  const isChangedWorkout = (row: { workoutId: string }) => row.workoutId === workoutId;
+  if (!(await sessionsIn(tx, rivalry, user.id)).some(isChangedWorkout)) {
+    return removeCards(context, transaction, workoutId, rivalry.id);
   }
-  const gain = (await gainsIn(tx, rivalry, workout.userId)).find(isThisOne)?.gain ?? 0;
+  const gains = await gainsIn(tx, rivalry, user.id);
+  const gain = gains.find(isChangedWorkout)?.gain ?? 0;
   const [posted] = await tx
     .update(rivalryMessages)
     .set({ gain })
-    .where(and(eq(rivalryMessages.workoutId, workout.workoutId), eq(rivalryMessages.rivalryId, rivalry.id)))
+    .where(and(eq(rivalryMessages.workoutId, workoutId), eq(rivalryMessages.rivalryId, rivalry.id)))
     .returning();
+  // An edit must not recreate a card that the operator removed.
+  const isEdit = before?.state === 'finished' && before.endedAt === after?.endedAt;
+  if (!posted && isEdit) return;
   const id = posted?.id ?? randomUUID();
   if (!posted) {
-    const marginBefore = roundKg((await marginOverBestRival(tx, rivalry.id, workout.userId)) - gain);
-    await appendLine(tx, rivalry, { id, ...workout, marginBefore, gain, createdAt: context.clock.now() });
+    const laterGain = gains
+      .filter((row) => laterFinishedIds.includes(row.workoutId))
+      .reduce((sum, row) => sum + row.gain, 0);
+    const marginBefore = roundKg((await marginOverBestRival(tx, rivalry.id, user.id)) - gain - laterGain);
+    await appendLine(tx, rivalry, {
+      id,
+      userId: user.id,
+      workoutId,
+      marginBefore,
+      gain,
+      createdAt: context.clock.now(),
+    });
   }
 
   afterCommit(async () => {

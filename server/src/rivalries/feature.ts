@@ -12,6 +12,8 @@ import { readPage } from './messages';
 import { readRivalries, readRivalry } from './reading';
 import { followExercises, followWorkout } from './training';
 
+const MESSAGES_PER_MINUTE = 120;
+
 export const rivalriesFeature = (context: Context): Feature => ({
   routes(serve) {
     const { db } = context;
@@ -42,7 +44,9 @@ export const rivalriesFeature = (context: Context): Feature => ({
       return readPage(db, user.id, params.rivalryId, query.before);
     });
 
-    serve(rivalryRoutes.send, ({ user, params, body }) => sendText(context, user, params.rivalryId, body));
+    serve(rivalryRoutes.send, ({ user, params, body }) => sendText(context, user, params.rivalryId, body), {
+      perMinute: MESSAGES_PER_MINUTE,
+    });
 
     serve(rivalryRoutes.markRead, async ({ user, params, body }) => {
       await requireMember(db, user.id, params.rivalryId);

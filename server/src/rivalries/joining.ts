@@ -3,6 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import { inTransaction, type Transaction } from '../db/transaction';
+import { blockedIds } from '../friends/visibility';
 import { Refused } from '../http/Refused';
 import { lockUser } from '../users/profiles';
 import { announceChange, push } from './announce';
@@ -21,13 +22,15 @@ export const join = (context: Context, userId: string, rivalryId: string): Promi
     if (hasJoined) return;
     if (dueAt(rivalry) <= now) throw noSuchRivalry();
 
-    const rivals = userIdsOf(await readMembers(tx, rivalryId), 'joined');
+    const memberIds = userIdsOf(await readMembers(tx, rivalryId), 'joined');
+    const hiddenIds = await blockedIds(tx, userId);
+    const recipientIds = memberIds.filter((id) => !hiddenIds.includes(id));
     const startAt = rivalry.state === 'pending' ? now : rivalry.startAt;
     await tx.update(rivalries).set({ state: 'active', startAt }).where(eq(rivalries.id, rivalryId));
     await tx.update(rivalryMembers).set({ status: 'joined' }).where(membership(rivalryId, userId));
     await recount(tx, { ...rivalry, startAt }, userId, 0);
     afterCommit(() => announceChange(context, rivalryId));
-    afterCommit(() => push(context, rivalry, rivals, `${user.displayName} is in`));
+    afterCommit(() => push(context, rivalry, recipientIds, `${user.displayName} is in`));
   });
 
 async function callOffIfNobodyCanJoin(tx: Database, rivalry: RivalryRow) {

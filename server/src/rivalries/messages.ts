@@ -2,7 +2,7 @@ import type { RivalryMessage } from '@rackmates/core/rivalries/contract';
 import { roundKg } from '@rackmates/core/weights/units';
 import { and, desc, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { notBlocked } from '../friends/visibility';
+import { excludeSuspended, notBlocked } from '../friends/visibility';
 import { notReported } from '../moderation/hidden';
 import { lifterColumns, toLifter } from '../users/lifter';
 import { users } from '../users/tables';
@@ -16,6 +16,7 @@ const MOST_UNREAD = 100;
 const readableBy = (viewerId: string | SQL) =>
   and(
     notBlocked(viewerId, rivalryMessages.userId),
+    excludeSuspended(rivalryMessages.userId),
     notReported(viewerId, 'message', rivalryMessages.id, rivalryMessages.userId),
   );
 

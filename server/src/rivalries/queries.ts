@@ -3,7 +3,7 @@ import { isOpen, OPEN_STATES } from '@rackmates/core/rivalries/rivalry';
 import { and, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { prepared, type Slot } from '../db/prepared';
-import { notBlocked } from '../friends/visibility';
+import { excludeSuspended, notBlocked } from '../friends/visibility';
 import { notFound } from '../http/Refused';
 import { readMembers, standingsOf } from './members';
 import { unreadCount } from './messages';
@@ -15,7 +15,7 @@ export const noSuchRivalry = () => notFound('You’re not in this rivalry any mo
 
 const stillOpen = () => inArray(rivalries.state, OPEN_STATES);
 
-/** Members see a rivalry for good. An invitation shows while it can be taken, unless its sender is blocked. */
+/** Members always see a rivalry. Invitees see it while it is open and its creator is not blocked or suspended. */
 const shownTo = (viewerId: string | SQL) =>
   and(
     eq(rivalryMembers.rivalryId, rivalries.id),
@@ -26,6 +26,7 @@ const shownTo = (viewerId: string | SQL) =>
         eq(rivalryMembers.status, 'invited'),
         stillOpen(),
         or(isNull(rivalries.creatorId), notBlocked(viewerId, rivalries.creatorId)),
+        excludeSuspended(rivalries.creatorId),
       ),
     ),
   );

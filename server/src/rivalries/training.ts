@@ -31,11 +31,8 @@ async function rescore(
   return running;
 }
 
-export async function followWorkout(
-  context: Context,
-  { user, workoutId, before, after }: WorkoutChanged,
-  transaction: Transaction,
-) {
+export async function followWorkout(context: Context, change: WorkoutChanged, transaction: Transaction) {
+  const { user, before, after } = change;
   const touchesSession = before?.state === 'finished' || after?.state === 'finished';
   const running = await rescore(
     context,
@@ -44,8 +41,7 @@ export async function followWorkout(
     ({ metric }) => touchesSession || metric !== 'sessions',
   );
   if (!after || !touchesSession) return;
-  for (const { rivalry } of running)
-    await keepCard(context, transaction, rivalry, { userId: user.id, workoutId });
+  for (const { rivalry } of running) await keepCard(context, transaction, rivalry, change);
 }
 
 export async function followExercises(context: Context, userId: string, transaction: Transaction) {

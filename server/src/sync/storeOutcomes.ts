@@ -9,12 +9,13 @@ import { writeWorkouts } from '../workouts/writeWorkouts';
 import type { AccountWrite } from './accountWrite';
 
 /** What has become of one workout. */
-export interface Outcome extends Omit<WorkoutChanged, 'user'> {
+export interface Outcome extends Pick<WorkoutChanged, 'workoutId' | 'before' | 'after'> {
   stamp: number;
 }
 
 const wasLoggedHere = (workout: Workout | null) => workout !== null && !workout.imported;
 const earnsXp = (workout: Workout | null) => wasLoggedHere(workout) && workout?.state === 'finished';
+const isNewlyFinished = ({ before, after }: Outcome) => !earnsXp(before) && earnsXp(after);
 
 /** A recount rather than a running sum, so that it cannot drift. */
 const recountXp = prepared('recount_xp', (db, slot: Slot<{ userId: string }>) => {
@@ -42,9 +43,13 @@ export async function storeOutcomes(write: AccountWrite, outcomes: Outcome[]): P
 
   const movesXp = outcomes.some(({ before, after }) => earnsXp(before) || earnsXp(after));
   const [user = write.user] = movesXp ? await recountXp(tx, { userId: write.user.id }) : [];
-  for (const { workoutId, before, after } of outcomes) {
+  for (const [index, { workoutId, before, after }] of outcomes.entries()) {
     if (!wasLoggedHere(before) && !wasLoggedHere(after)) continue;
+    const laterFinishedIds = outcomes
+      .slice(index + 1)
+      .filter(isNewlyFinished)
+      .map((later) => later.workoutId);
     for (const feature of features)
-      await feature.onWorkoutChanged?.({ user, workoutId, before, after }, write);
+      await feature.onWorkoutChanged?.({ user, workoutId, before, after, laterFinishedIds }, write);
   }
 }

@@ -1,4 +1,4 @@
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { syncRoutes } from '@rackmates/core/sync/contract';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createMemoryRoutes } from '../memoryRoutes/memoryRoutes';
@@ -31,4 +31,23 @@ test('a new lifter signs in, logs a PR, rests, finishes, and the workout reaches
     const { workouts } = await api.call(syncRoutes.history, { query: {} });
     expect(workouts).toMatchObject([{ state: 'finished', sets: [{ weightKg: 60, reps: 5, isPr: true }] }]);
   });
+});
+
+test('a render error in one screen leaves the live workout usable', async () => {
+  // React logs the error that the boundary catches.
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const routes = createMemoryRoutes();
+  function ThrowingDatePicker() {
+    throw new Error('DatePicker failed to render');
+  }
+  await renderApp(routes, await routes.signUp('noor'), { DatePicker: ThrowingDatePicker });
+  await press('Start workout', 'Add exercise', 'Bench Press', /^Add 1/);
+  await screen.findByLabelText('Check set 1');
+
+  await press('Minimise workout', 'Progress', 'Custom');
+  await screen.findByText('This screen hit a problem');
+
+  await press(/^Resume/);
+  expect(await screen.findByLabelText('Check set 1')).toBeOnTheScreen();
+  consoleError.mockRestore();
 });

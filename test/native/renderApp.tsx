@@ -11,7 +11,11 @@ import { createMemoryKeyValue } from '../support/memoryKeyValue';
 configure({ asyncUtilTimeout: 20_000 });
 
 /** The whole app on a new phone, talking to the server through this adapter. */
-export async function renderApp({ adapter, apiUrl = 'https://rackmates.invalid' }, lifter = null) {
+export async function renderApp(
+  { adapter, apiUrl = 'https://rackmates.invalid' },
+  lifter = null,
+  serviceOverrides = {},
+) {
   const keychain = createMemoryKeyValue();
   const secrets = { read: keychain.getItem, write: keychain.setItem, erase: keychain.removeItem };
   if (lifter) await saveSession(secrets, lifter);
@@ -28,7 +32,10 @@ export async function renderApp({ adapter, apiUrl = 'https://rackmates.invalid' 
     online: createSignal(true),
     foreground: createSignal(true),
     DatePicker: DeviceDatePicker,
+    ...serviceOverrides,
   };
+  // The sync engine and queries update state outside `act`, which React would otherwise warn about.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App services={services} />);
   return { emit };
 }

@@ -25,7 +25,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.rackmates', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'app.rackmates',
+    supportsTablet: true,
+    // Lets the rest timer's notification through Focus modes.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: 'app.rackmates',
     adaptiveIcon: {

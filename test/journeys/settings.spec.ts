@@ -95,3 +95,29 @@ test('an account can be deleted on the web page, with a mailed code', async ({
   await expect(page.getByRole('status')).toHaveText('Your account was deleted.');
   expect(await refusalOf(api.call(userRoutes.me))).toMatchObject({ status: 401 });
 });
+
+test('deleting the account clears the device when the first response is lost', async ({
+  openApp,
+  newLifter,
+}) => {
+  const page = await openApp(await newLifter({ handle: 'noor' }), { path: '/settings' });
+  await press(page, 'Delete account');
+  await field(page, 'Type noor to confirm').fill('noor');
+  let isFirstDeletion = true;
+  await page.route('**/me', async (route) => {
+    if (route.request().method() !== 'DELETE' || !isFirstDeletion) return route.continue();
+    isFirstDeletion = false;
+    await route.fetch();
+    await route.abort();
+  });
+  await press(page, 'Delete my account');
+  await expect(shown(page, 'Your account was deleted')).toBeVisible();
+});
+
+test('signing out with queued changes shows a warning first', async ({ openApp, newLifter }) => {
+  const page = await openApp(await newLifter(), { path: '/settings', switches: { network: false } });
+  await press(page, 'More rest', 'Sign out');
+  await expect(shown(page, 'Sign out with 1 unsent change?')).toBeVisible();
+  await press(page, 'Sign out');
+  await expect(button(page, 'Sign in')).toBeVisible();
+});

@@ -51,9 +51,14 @@ test('iOS asks only for the calendar, camera, contacts and photos, each with our
   });
 });
 
-test('iOS claims no background mode and no entitlement', () => {
+test('iOS declares no background mode', () => {
   expect(generated.ios.infoPlist.UIBackgroundModes).toBeUndefined();
-  expect(generated.ios.entitlements).toEqual({});
+});
+
+test('iOS declares only the time-sensitive notifications entitlement', () => {
+  expect(generated.ios.entitlements).toEqual({
+    'com.apple.developer.usernotifications.time-sensitive': true,
+  });
 });
 
 test('Android declares only permissions that the app uses', () => {

@@ -1,5 +1,6 @@
 import type { RouteInput } from '@rackmates/core/api/contract';
 import { userRoutes } from '@rackmates/core/users/contract';
+import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
 
 export type NewProfile = RouteInput<typeof userRoutes.onboard>['body'];
@@ -14,4 +15,17 @@ export const fetchMe = (api: ApiClient) => api.call(userRoutes.me);
 
 export const updateMe = (api: ApiClient, body: ProfileChange) => api.call(userRoutes.update, { body });
 
-export const deleteMe = (api: ApiClient) => api.call(userRoutes.remove);
+const hasStatus = (error: unknown, status: number | null) =>
+  error instanceof ApiError && error.status === status;
+
+/** Retries once when no response arrives. A 401 on the retry means that the first request succeeded. */
+export async function deleteMe(api: ApiClient): Promise<void> {
+  try {
+    await api.call(userRoutes.remove);
+  } catch (error) {
+    if (!hasStatus(error, null)) throw error;
+    await api.call(userRoutes.remove).catch((retryError: unknown) => {
+      if (!hasStatus(retryError, 401)) throw retryError;
+    });
+  }
+}

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { themedStyles } from '../../theme';
 import { Input, type InputProps } from './Input';
 import { Column } from './Stack';
@@ -9,6 +10,7 @@ export interface FieldProps extends Omit<InputProps, 'invalid'> {
 }
 
 export function FieldError({ message }: { message?: string }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="secondary" color="danger">

@@ -1,5 +1,5 @@
 import { createContext, use, useState, type ComponentType, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { font, palette, radius, space, themedStyles } from '../../theme';
 
 type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -39,7 +39,10 @@ export function Input({
         aria-label={label}
         keyboardAppearance="dark"
         placeholderTextColor={palette.muted}
-        selectionColor={palette.link}
+        // Android draws the selection opaque, so it needs a darker colour for text contrast.
+        selectionColor={Platform.OS === 'android' ? palette.action : palette.link}
+        cursorColor={palette.link}
+        selectionHandleColor={palette.link}
         maxFontSizeMultiplier={1.6}
         style={[styles.input, style]}
         onFocus={(event) => {

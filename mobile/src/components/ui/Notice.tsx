@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { palette, radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -21,6 +22,7 @@ interface NoticeProps {
 /** A line that stays on the page for as long as it is true. */
 export function Notice({ kind = 'info', icon, message, action }: NoticeProps) {
   const look = KINDS[kind];
+  useAnnouncement(kind === 'error' ? message : undefined);
   return (
     <Row
       role={kind === 'error' ? 'alert' : 'status'}

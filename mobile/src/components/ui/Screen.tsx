@@ -12,11 +12,18 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Drawn behind everything, such as a `Glow`. */
   backdrop?: ReactNode;
-  /** Set on a screen with a text field: its content and footer then stay above the keyboard. */
+  /** Resizes the content and footer to stay above the keyboard. Scrolling forms use `FormScreen` instead. */
   hasFields?: boolean;
   /** A `Scroll`, or a list whose `contentContainerStyle` is `pageContent`. */
   children: ReactNode;
 }
+
+export const footerContent = {
+  ...column,
+  gap: space.sm,
+  paddingHorizontal: space.lg,
+  paddingVertical: space.md,
+};
 
 export function Screen({ header, footer, backdrop, hasFields, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
@@ -48,5 +55,5 @@ export function Screen({ header, footer, backdrop, hasFields, children }: Screen
 const styles = themedStyles((palette) => ({
   screen: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
-  footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  footer: footerContent,
 }));

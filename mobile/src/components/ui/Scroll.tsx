@@ -5,7 +5,7 @@ import { column, space } from '../../theme';
 /** The page's margins, for a list's `contentContainerStyle`. */
 export const pageContent = { ...column, paddingHorizontal: space.lg, paddingBottom: space.xl };
 
-const spacedContent = { ...pageContent, flexGrow: 1, gap: space.md };
+export const spacedContent = { ...pageContent, flexGrow: 1, gap: space.md };
 
 export function Scroll({ contentContainerStyle, ...rest }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (

@@ -31,6 +31,7 @@ export function Text({
         centered && styles.centered,
         tabular && styles.tabular,
         grow && styles.grow,
+        rest.adjustsFontSizeToFit && styles.autoLineHeight,
         style,
       ]}
       {...rest}
@@ -43,4 +44,6 @@ const styles = themedStyles(() => ({
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
   grow: { flex: 1 },
+  // With a fixed lineHeight, iOS can shrink `adjustsFontSizeToFit` text to its 4 pt minimum.
+  autoLineHeight: { lineHeight: undefined },
 }));

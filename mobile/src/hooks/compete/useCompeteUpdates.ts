@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useRealtime, useRealtimeEvent, useReconnect } from '../crew/useRealtime';
 import { useMe } from '../data/account';
 import { useOnDelivered } from '../data/queue';
@@ -6,16 +6,18 @@ import { refreshBoard } from '../query/board';
 import { patchRivalry, refreshRivalries } from '../query/rivalries';
 import { receiveMessage, refreshChats } from '../query/rivalryChat';
 
+export function refreshCompete(client: QueryClient): void {
+  refreshBoard(client);
+  refreshRivalries(client);
+  refreshChats(client);
+}
+
 /** Keeps the board, the rivalries and their chats current, whichever screen is open. */
 export function useCompeteUpdates(): void {
   const client = useQueryClient();
   const { connected } = useRealtime();
   const me = useMe();
-  const refreshAll = () => {
-    refreshBoard(client);
-    refreshRivalries(client);
-    refreshChats(client);
-  };
+  const refreshAll = () => refreshCompete(client);
 
   useReconnect(refreshAll);
   useRealtimeEvent('crew:changed', refreshAll);

@@ -10,7 +10,8 @@ export function useBlock() {
   return async ({ id, displayName }: Pick<Lifter, 'id' | 'displayName'>): Promise<boolean> => {
     const confirmed = await dialog.confirm({
       title: `Block ${displayName}?`,
-      message: 'You won’t be friends, and won’t see each other anywhere in Rackmates. They aren’t told.',
+      message:
+        'You won’t be friends, and won’t see each other except in the standings of a rivalry you share. They aren’t told.',
       confirmLabel: 'Block',
       destructive: true,
     });

@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useToast } from '../../components/ui';
 import { useServices } from '../useServices';
@@ -9,8 +9,17 @@ export function usePushMessages(): void {
   const push = usePush();
   const toast = useToast();
   const linkTo = useLinkTo();
+  const navigation = useNavigation();
 
-  useEffect(() => notifications.onOpened(linkTo), [notifications, linkTo]);
+  useEffect(
+    () =>
+      notifications.onOpened((path) => {
+        // `linkTo` would push a second LiveWorkout when another screen covers the first.
+        if (path === '/workout') navigation.navigate('LiveWorkout', undefined, { pop: true });
+        else linkTo(path);
+      }),
+    [notifications, navigation, linkTo],
+  );
 
   useEffect(
     () =>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Column, Glow, Header, Screen, Scroll, Text } from '../../components/ui';
+import { Column, FormScreen, Glow, Header, Text } from '../../components/ui';
 import { space, themedStyles } from '../../theme';
 
 interface AuthStepProps {
@@ -11,17 +11,15 @@ interface AuthStepProps {
 
 export function AuthStep({ title, message, footer, children }: AuthStepProps) {
   return (
-    <Screen hasFields backdrop={<Glow tone="action" x={0.2} />} header={<Header />} footer={footer}>
-      <Scroll>
-        <Column gap="sm" style={styles.intro}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="soft">{message}</Text>
-        </Column>
-        {children}
-      </Scroll>
-    </Screen>
+    <FormScreen backdrop={<Glow tone="action" x={0.2} />} header={<Header />} footer={footer}>
+      <Column gap="sm" style={styles.intro}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="soft">{message}</Text>
+      </Column>
+      {children}
+    </FormScreen>
   );
 }
 

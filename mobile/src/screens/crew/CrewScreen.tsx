@@ -26,6 +26,7 @@ export function CrewScreen() {
   const feed = useFeed();
   const posts = usePostCache();
   const [refreshing, setRefreshing] = useState(false);
+  const [isScrolledDown, setIsScrolledDown] = useState(false);
   const list = useRef<FlatList<Post>>(null);
   useScrollToTop(list);
 
@@ -62,8 +63,9 @@ export function CrewScreen() {
         initialNumToRender={3}
         windowSize={7}
         contentContainerStyle={pageContent}
-        // At the top a new post comes into view. Further down, it must not move what is being read.
-        maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_TOP }}
+        // Scroll anchoring is off near the top, so that a prepended post becomes visible.
+        maintainVisibleContentPosition={isScrolledDown ? { minIndexForVisible: 0 } : undefined}
+        onScroll={({ nativeEvent }) => setIsScrolledDown(nativeEvent.contentOffset.y > NEAR_TOP)}
         ListHeaderComponent={<CrewTop crew={crew} posts={feed.data} />}
         ListFooterComponent={
           <FeedEnd feed={feed} hasFriends={Boolean(crew.data?.friends.length)} onRetry={refresh} />

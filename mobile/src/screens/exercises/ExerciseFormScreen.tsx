@@ -1,4 +1,4 @@
-import { Button, FormField, Header, Screen, Scroll } from '../../components/ui';
+import { Button, FormField, FormScreen, Header } from '../../components/ui';
 import { useCustomExercises } from '../../hooks/data/account';
 import type { ScreenProps } from '../../navigation/screenTable';
 import { space, themedStyles } from '../../theme';
@@ -9,22 +9,14 @@ export function ExerciseFormScreen({ route: { params } }: ScreenProps<'ExerciseF
   const edited = useCustomExercises().find(({ id }) => id === params?.exerciseId);
   const { form, save } = useExerciseForm(edited, params?.name ?? '');
   return (
-    <Screen
-      hasFields
+    <FormScreen
+      contentStyle={styles.fields}
       header={<Header title={edited ? 'Edit exercise' : 'New exercise'} />}
       footer={<Button label="Save exercise" onPress={save} />}
     >
-      <Scroll contentContainerStyle={styles.fields}>
-        <FormField
-          control={form.control}
-          name="name"
-          label="Name"
-          autoCapitalize="words"
-          enterKeyHint="done"
-        />
-        <TraitFields control={form.control} />
-      </Scroll>
-    </Screen>
+      <FormField control={form.control} name="name" label="Name" autoCapitalize="words" enterKeyHint="done" />
+      <TraitFields control={form.control} />
+    </FormScreen>
   );
 }
 

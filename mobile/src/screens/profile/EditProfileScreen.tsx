@@ -2,7 +2,7 @@ import { entryWeight } from '@rackmates/core/weights/units';
 import { useNavigation } from '@react-navigation/native';
 import { ProfileFields } from '../../components/account/ProfileFields';
 import { submitProfileForm, useProfileForm } from '../../components/account/profileForm';
-import { Button, Header, Notice, Screen, Scroll } from '../../components/ui';
+import { Button, FormScreen, Header, Notice } from '../../components/ui';
 import { useMe, useUnit } from '../../hooks/data/account';
 import { useIsOffline } from '../../hooks/data/sync';
 import { useUpdateMe } from '../../hooks/query/me';
@@ -29,17 +29,14 @@ export function EditProfileScreen() {
     });
 
   return (
-    <Screen
-      hasFields
+    <FormScreen
       header={<Header title="Edit profile" />}
       footer={<Button label="Save" busy={isSubmitting} onPress={saveProfile} />}
     >
-      <Scroll>
-        {isOffline && (
-          <Notice icon="cloud-offline" message="Offline. Saving your profile needs a connection." />
-        )}
-        <ProfileFields form={form} />
-      </Scroll>
-    </Screen>
+      {isOffline && (
+        <Notice icon="cloud-offline" message="Offline. Saving your profile needs a connection." />
+      )}
+      <ProfileFields form={form} />
+    </FormScreen>
   );
 }

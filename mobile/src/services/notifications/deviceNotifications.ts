@@ -35,7 +35,12 @@ function prepare() {
       }),
   });
   return Promise.all([
-    setNotificationChannelAsync('rest', { name: 'Rest timer', importance: AndroidImportance.HIGH }),
+    setNotificationChannelAsync('rest', {
+      name: 'Rest timer',
+      importance: AndroidImportance.HIGH,
+      enableVibrate: true,
+      vibrationPattern: [0, 400, 200, 400],
+    }),
     setNotificationChannelAsync('crew', { name: 'Crew', importance: AndroidImportance.DEFAULT }),
   ]);
 }
@@ -50,11 +55,18 @@ function toPermission({
   return canAskAgain && !granted ? 'unasked' : 'denied';
 }
 
-async function post({ id, title, body, path }: Notice, trigger: NotificationTriggerInput) {
+async function post({ id, channel, title, body, path }: Notice, trigger: NotificationTriggerInput) {
   await (prepared ??= prepare());
   await scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: path ? { path } : {} },
+    content: {
+      title,
+      body,
+      sound: true,
+      data: path ? { path } : {},
+      // iOS Focus modes delay notifications below the time-sensitive level.
+      interruptionLevel: channel === 'rest' ? 'timeSensitive' : 'active',
+    },
     trigger,
   });
 }

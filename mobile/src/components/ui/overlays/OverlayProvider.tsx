@@ -35,7 +35,8 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
   return (
     <OverlayContext value={overlays}>
       <PortalProvider>
-        <Column grow aria-hidden={covers > 0}>
+        {/* Without collapsable={false}, toggling aria-hidden re-parents the native screen stack. */}
+        <Column grow collapsable={false} aria-hidden={covers > 0}>
           {children}
         </Column>
       </PortalProvider>

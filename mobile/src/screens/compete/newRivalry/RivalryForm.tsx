@@ -1,7 +1,7 @@
 import type { Rivalry } from '@rackmates/core/rivalries/contract';
 import type { Lifter } from '@rackmates/core/users/contract';
 import type { ReactNode } from 'react';
-import { Button, Column, Glow, Notice, Screen, Scroll } from '../../../components/ui';
+import { Button, Column, FormScreen, Glow, Notice } from '../../../components/ui';
 import { EndDayField } from './EndDayField';
 import { InviteesField } from './InviteesField';
 import { MetricField } from './MetricField';
@@ -23,12 +23,10 @@ export function RivalryForm({ header, friends, earlier }: RivalryFormProps) {
     </Column>
   );
   return (
-    <Screen hasFields header={header} footer={footer} backdrop={<Glow tone="rivalry" x={0.9} />}>
-      <Scroll>
-        <MetricField control={control} />
-        <EndDayField control={control} today={today} />
-        <InviteesField control={control} friends={friends} />
-      </Scroll>
-    </Screen>
+    <FormScreen header={header} footer={footer} backdrop={<Glow tone="rivalry" x={0.9} />}>
+      <MetricField control={control} />
+      <EndDayField control={control} today={today} />
+      <InviteesField control={control} friends={friends} />
+    </FormScreen>
   );
 }

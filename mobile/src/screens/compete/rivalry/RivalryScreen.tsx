@@ -1,4 +1,5 @@
 import { EmptyState, Header, QueryState, Screen, Scroll } from '../../../components/ui';
+import { useCompetePolling } from '../../../hooks/compete/useCompetePolling';
 import { useRivalries } from '../../../hooks/query/rivalries';
 import type { ScreenProps } from '../../../navigation/screenTable';
 import { Chat } from './Chat';
@@ -7,6 +8,7 @@ import { Invitation } from './Invitation';
 import { RivalryHeader } from './RivalryHeader';
 
 export function RivalryScreen({ route }: ScreenProps<'Rivalry'>) {
+  useCompetePolling();
   const query = useRivalries();
   const rivalry = query.data?.find(({ id }) => id === route.params.rivalryId);
 

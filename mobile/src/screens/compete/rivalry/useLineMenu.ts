@@ -13,7 +13,6 @@ export function useLineMenu({ id, author }: Line): () => void {
   const showMenu = useMenu();
   const report = useReport();
   const block = useBlock();
-  const hide = () => refreshChats(client);
   return () =>
     showMenu({
       title: author.displayName,
@@ -27,13 +26,13 @@ export function useLineMenu({ id, author }: Line): () => void {
         {
           label: 'Report message',
           icon: 'flag-outline',
-          onPress: () => report({ kind: 'message', targetId: id }, author, hide),
+          onPress: () => report({ kind: 'message', targetId: id }, author),
         },
         {
           label: 'Block',
           icon: 'ban-outline',
           destructive: true,
-          onPress: async () => (await block(author)) && hide(),
+          onPress: async () => (await block(author)) && refreshChats(client),
         },
       ],
     });

@@ -18,7 +18,8 @@ export function usePostMenu({ id, author }: Post, onGone?: () => void): () => vo
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (confirmed) deletion.mutate(id, { onSuccess: () => onGone?.() });
+    // `mutate` callbacks are dropped if a socket event unmounts the card first. The mutation shows its own error.
+    if (confirmed) await deletion.mutateAsync(id).then(onGone, () => undefined);
   }
 
   return () =>

@@ -54,8 +54,8 @@ export function BlockedPeopleScreen() {
               ))}
             </ListGroup>
             <Text variant="secondary" color="muted">
-              You and they can’t see each other anywhere in Rackmates. Unblocking doesn’t make you friends
-              again.
+              You and they can’t see each other, except in the standings of a rivalry you share. Unblocking
+              doesn’t make you friends again.
             </Text>
           </>
         )}

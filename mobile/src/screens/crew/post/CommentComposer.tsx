@@ -5,6 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { reasonFor } from '../../../api/ApiError';
 import { Composer } from '../../../components/ui';
 import { useAddComment } from '../../../hooks/query/posts';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../hooks/useServices';
 
 export function CommentComposer({ postId, onSent }: { postId: string; onSent: () => void }) {
@@ -16,6 +17,7 @@ export function CommentComposer({ postId, onSent }: { postId: string; onSent: ()
     reValidateMode: 'onSubmit',
   });
   const { field, fieldState } = useController({ control: form.control, name: 'body' });
+  useLeaveGuard(field.value.trim() !== '');
 
   const send = form.handleSubmit(async ({ body }) => {
     // A second try keeps its id, so a comment whose reply was lost is not posted twice.

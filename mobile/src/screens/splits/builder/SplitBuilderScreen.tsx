@@ -3,7 +3,7 @@ import type { SplitForm } from '@rackmates/core/splits/splitSchema';
 import { STARTERS, type Starter } from '@rackmates/core/splits/starters';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, Header, Row, Screen, Scroll, useToast } from '../../../components/ui';
+import { Button, FormScreen, Header, Row, useToast } from '../../../components/ui';
 import { useSplits } from '../../../hooks/data/account';
 import { usePremium } from '../../../hooks/premium/usePremium';
 import { useActiveSplit } from '../../../hooks/splits/useActiveSplit';
@@ -74,8 +74,9 @@ export function SplitBuilderScreen({ route }: ScreenProps<'SplitBuilder'>) {
   );
 
   return (
-    <Screen
-      hasFields
+    <FormScreen
+      scrollKey={step}
+      contentStyle={styles.page}
       header={
         <Header tone="premium" wayOut="close" title={existing ? 'Edit split' : 'New split'}>
           <StepTrail steps={steps} current={step} />
@@ -83,12 +84,10 @@ export function SplitBuilderScreen({ route }: ScreenProps<'SplitBuilder'>) {
       }
       footer={footer}
     >
-      <Scroll key={step} contentContainerStyle={styles.page}>
-        {step === 'Start' && <StartStep onChoose={startFrom} />}
-        {step === 'Week' && <WeekStep draft={draft} />}
-        {step === 'Exercises' && <ExercisesStep draft={draft} />}
-      </Scroll>
-    </Screen>
+      {step === 'Start' && <StartStep onChoose={startFrom} />}
+      {step === 'Week' && <WeekStep draft={draft} />}
+      {step === 'Exercises' && <ExercisesStep draft={draft} />}
+    </FormScreen>
   );
 }
 

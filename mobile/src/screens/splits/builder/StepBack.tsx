@@ -1,22 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { Button, Column } from '../../../components/ui';
-import { useBackButton } from '../../../hooks/useBackButton';
+import { Button, Column, ScreenBackHandler } from '../../../components/ui';
 
-interface StepBackProps {
-  onBack: () => void;
-}
-
-function HardwareBack({ onBack }: StepBackProps) {
-  useBackButton(onBack);
-  return null;
-}
-
-/** Android's back button does the same, except while the exercise picker covers the builder. */
-export function StepBack({ onBack }: StepBackProps) {
-  const isFocused = useIsFocused();
+export function StepBack({ onBack }: { onBack: () => void }) {
   return (
     <Column grow>
-      {isFocused && <HardwareBack onBack={onBack} />}
+      <ScreenBackHandler onBack={onBack} />
       <Button look="secondary" label="Back" onPress={onBack} />
     </Column>
   );

@@ -2,9 +2,8 @@ import type { Place } from '@rackmates/core/live/draft';
 import { stepOf, type Typing } from '@rackmates/core/live/typing';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../../components/ui';
+import { Icon, ScreenBackHandler } from '../../../components/ui';
 import { decimalMark, formatEntry } from '../../../format/sets';
-import { useBackButton } from '../../../hooks/useBackButton';
 import { edits } from '../../../store/live/editorSlice';
 import { themedStyles } from '../../../theme';
 import { useEditor, useEditorSelector } from '../editor/editorContext';
@@ -37,11 +36,11 @@ function OpenKeypad({ typing, hasRepKeys, place }: KeypadProps & { typing: Typin
   const { send } = useEditor();
   const { next, done, enter } = useKeypadCommands(place.row, typing, hasRepKeys);
   const dismiss = () => void send(edits.keypadDismissed());
-  useBackButton(dismiss);
   const row = [keyRows.row, !useIsShortScreen() && styles.tall];
   const step = formatEntry(stepOf(typing));
   return (
     <Tray label="Keypad">
+      <ScreenBackHandler onBack={dismiss} />
       <HardwareKeys typing={typing} onEnter={enter} />
       <View style={keyRows.grid}>
         <KeypadHeading place={place} field={typing.field} onDismiss={dismiss} />

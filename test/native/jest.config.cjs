@@ -22,4 +22,9 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 240_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 240_000,
+  // Timers that outlive the unmounted app would otherwise keep the process running.
+  forceExit: true,
+};

@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { CACHE_LIFE, isWorthKeeping } from '../api/queryClient';
 import { CheerBanner } from '../components/crew/CheerBanner';
 import { RealtimeProvider } from '../components/crew/RealtimeProvider';
+import { DeferredRender } from '../components/ui';
 import { ApiContext } from '../hooks/useApi';
 import { linking, MainStack } from '../navigation/MainStack';
 import { NavigationRoot } from '../navigation/NavigationRoot';
@@ -27,9 +28,11 @@ export function SignedIn({ session: { api, store, queryClient, persister } }: { 
           <RealtimeProvider>
             <NavigationRoot linking={linking}>
               <MainStack />
-              <CheerBanner />
               <WorkoutUpkeep />
-              <AccountUpkeep />
+              <DeferredRender>
+                <CheerBanner />
+                <AccountUpkeep />
+              </DeferredRender>
             </NavigationRoot>
           </RealtimeProvider>
         </PersistQueryClientProvider>

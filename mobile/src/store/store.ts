@@ -2,6 +2,9 @@ import {
   combineReducers,
   configureStore,
   createListenerMiddleware,
+  SHOULD_AUTOBATCH,
+  isAction,
+  type Middleware,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -38,15 +41,20 @@ interface ThunkContext {
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
 
+/** Checking a set dispatches up to five actions. Batching runs every subscribed selector once instead of five times. */
+const markForBatching: Middleware = () => (next) => (action) =>
+  next(isAction(action) ? { ...action, meta: { [SHOULD_AUTOBATCH]: true } } : action);
+
 export const createAppStore = (preloadedState: Partial<RootState>, extraArgument: ThunkContext) =>
   configureStore({
     reducer: rootReducer,
     preloadedState,
     // The development checks walk the whole state on every action, and it can hold years of sets.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).prepend(
-        createListenerMiddleware().middleware,
-      ),
+      defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(markForBatching),
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
     devTools: false,
   });
 

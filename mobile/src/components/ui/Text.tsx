@@ -1,5 +1,5 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { palette, themedStyles, typeScale, type ColorRole, type TextVariant } from '../../theme';
+import { themedStyles, typeScale, type ColorRole, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -27,7 +27,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       style={[
         styles[variant],
-        { color: palette[color] },
+        colorStyles[color],
         centered && styles.centered,
         tabular && styles.tabular,
         grow && styles.grow,
@@ -47,3 +47,7 @@ const styles = themedStyles(() => ({
   // With a fixed lineHeight, iOS can shrink `adjustsFontSizeToFit` text to its 4 pt minimum.
   autoLineHeight: { lineHeight: undefined },
 }));
+
+const colorStyles = themedStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([role, color]) => [role, { color }])),
+);

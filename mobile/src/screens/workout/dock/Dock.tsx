@@ -1,6 +1,7 @@
 import type { Draft } from '@rackmates/core/live/draft';
 import { hasLoggedSet } from '@rackmates/core/live/finishing';
 import type { Spot } from '@rackmates/core/live/order';
+import { memo, useDeferredValue } from 'react';
 import { selectEditorSpot } from '../../../store/live/selectors';
 import { useEditorSelector } from '../editor/editorContext';
 import { selectEditorDraft } from '../editor/editorSelectors';
@@ -13,7 +14,7 @@ import { useDockCommands } from './useDockCommands';
 import { useOffer } from './useOffer';
 import { WeightKeys } from './WeightKeys';
 
-function Offer({ draft, spot, ...fold }: FoldProps & { draft: Draft; spot: Spot }) {
+const Offer = memo(function Offer({ draft, spot, ...fold }: FoldProps & { draft: Draft; spot: Spot }) {
   const { load, reps, loads, repCounts, goldReps } = useOffer(draft, spot);
   const { fill, typeWeight, tapReps } = useDockCommands();
   const isArmed = !fold.isFolded && reps !== null && spot.row?.chosenReps === reps && goldReps.includes(reps);
@@ -27,10 +28,12 @@ function Offer({ draft, spot, ...fold }: FoldProps & { draft: Draft; spot: Spot 
       )}
     </>
   );
-}
+});
 
+/** Deferred, so that the checked row and the rest timer are painted before the next prediction is computed. */
 function CurrentOffer(fold: FoldProps) {
-  const [draft, spot] = [useEditorSelector(selectEditorDraft), useEditorSelector(selectEditorSpot)];
+  const draft = useDeferredValue(useEditorSelector(selectEditorDraft));
+  const spot = useDeferredValue(useEditorSelector(selectEditorSpot));
   return draft && spot && <Offer draft={draft} spot={spot} {...fold} />;
 }
 

@@ -1,6 +1,5 @@
-import { isOpen } from '@rackmates/core/live/draft';
-import type { Editor } from '@rackmates/core/live/editor';
-import { memo, useEffect, useRef, type Ref } from 'react';
+import { isOpen, type Block } from '@rackmates/core/live/draft';
+import { memo, useDeferredValue, useEffect, useRef, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Tap, Text } from '../../../components/ui';
 import { useExerciseLookup } from '../../../hooks/data/account';
@@ -9,14 +8,14 @@ import { edits } from '../../../store/live/editorSlice';
 import { selectEditorSpot } from '../../../store/live/selectors';
 import { column, radius, space, themedStyles, TOUCH_TARGET } from '../../../theme';
 import { useEditor, useEditorSelector } from '../editor/editorContext';
-import { useOutline, type BlockOutline } from '../editor/editorSelectors';
+import { selectEditorDraft } from '../editor/editorSelectors';
 
 interface ExerciseStripProps {
   onChoose: (blockId: string) => void;
 }
 
 interface ExerciseChipProps extends ExerciseStripProps {
-  block: BlockOutline;
+  block: Block;
   name: string;
   /** Given to the current exercise's chip. */
   currentRef: Ref<View> | undefined;
@@ -25,16 +24,14 @@ interface ExerciseChipProps extends ExerciseStripProps {
 /** How much of the chip before the current one stays in sight. */
 const PEEK = 72;
 
-const selectOpenRows = (editor: Editor | null, blockId: string) =>
-  editor?.draft.blocks.find(({ id }) => id === blockId)?.rows.filter(isOpen) ?? [];
-
 const ExerciseChip = memo(function ExerciseChip({ block, name, currentRef, onChoose }: ExerciseChipProps) {
-  const { getEditor, send } = useEditor();
-  const planned = block.rowIds.length;
-  const done = planned - useEditorSelector((editor) => selectOpenRows(editor, block.id).length);
+  const { send } = useEditor();
+  const openRows = block.rows.filter(isOpen);
+  const planned = block.rows.length;
+  const done = planned - openRows.length;
   const color = currentRef ? 'onLight' : 'text';
   function selectExercise() {
-    const [next] = selectOpenRows(getEditor(), block.id);
+    const [next] = openRows;
     if (next) void send(edits.rowChosen(next.id));
     onChoose(block.id);
   }
@@ -52,9 +49,12 @@ const ExerciseChip = memo(function ExerciseChip({ block, name, currentRef, onCho
   );
 });
 
-export function ExerciseStrip({ onChoose }: ExerciseStripProps) {
-  const blocks = useOutline();
-  const currentId = useEditorSelector((editor) => selectEditorSpot(editor)?.block.id);
+interface ChipListProps extends ExerciseStripProps {
+  blocks: Block[];
+  currentId: string | undefined;
+}
+
+const ChipList = memo(function ChipList({ blocks, currentId, onChoose }: ChipListProps) {
   const exerciseOf = useExerciseLookup();
   const { reducedMotion } = useDisplay();
   const scroll = useRef<ScrollView>(null);
@@ -87,6 +87,12 @@ export function ExerciseStrip({ onChoose }: ExerciseStripProps) {
       </View>
     </ScrollView>
   );
+});
+
+export function ExerciseStrip({ onChoose }: ExerciseStripProps) {
+  const draft = useDeferredValue(useEditorSelector(selectEditorDraft));
+  const currentId = useDeferredValue(useEditorSelector((editor) => selectEditorSpot(editor)?.block.id));
+  return draft && <ChipList blocks={draft.blocks} currentId={currentId} onChoose={onChoose} />;
 }
 
 const styles = themedStyles((palette) => ({

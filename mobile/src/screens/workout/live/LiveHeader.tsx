@@ -2,7 +2,7 @@ import { toWorkout } from '@rackmates/core/live/conversion';
 import { nameOf, rowsOf } from '@rackmates/core/live/draft';
 import { digestWorkout } from '@rackmates/core/workouts/digest';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Gradient, IconButton, Tap, Text } from '../../../components/ui';
@@ -20,11 +20,12 @@ import { useEnding } from './useEnding';
 const NARROW_SCREEN = 380;
 
 function Figures() {
-  const draft = useEditorSelector(selectEditorDraft);
+  const draft = useDeferredValue(useEditorSelector(selectEditorDraft));
+  const digest = useMemo(() => draft && digestWorkout(toWorkout(draft)), [draft]);
   const unit = useUnit();
   const { width } = useDisplay();
-  if (!draft?.blocks.length) return null;
-  const { sets, volumeKg } = digestWorkout(toWorkout(draft));
+  if (!digest || !draft?.blocks.length) return null;
+  const { sets, volumeKg } = digest;
   const volume = width < NARROW_SCREEN ? '' : ` · ${formatWeight(volumeKg, unit)}`;
   return ` · ${sets} of ${formatCount(rowsOf(draft).length, 'set')}${volume}`;
 }

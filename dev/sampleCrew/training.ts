@@ -1,3 +1,4 @@
+import { PLATE_STEP } from '@rackmates/core/prediction/gymWeights';
 import { beatenKinds, raiseBests, type Bests, type RecordEntry } from '@rackmates/core/records/record';
 import { dateOf, dayOf, shiftDay } from '@rackmates/core/time/day';
 import { HOUR, MINUTE } from '@rackmates/core/time/spans';
@@ -22,7 +23,6 @@ export interface LoggedWorkout {
   entries: RecordEntry[];
 }
 
-const PLATE_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };
 const TIME_PER_SET = 3.4 * MINUTE;
 
 function startTimes(

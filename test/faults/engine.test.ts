@@ -5,7 +5,6 @@ import type { Photos } from '@rackmates/mobile/src/services/photos/photos';
 import { eraseAccount } from '@rackmates/mobile/src/store/eraseAccount';
 import { deleteWorkout } from '@rackmates/mobile/src/store/history/deleteWorkout';
 import { loadAllWorkouts } from '@rackmates/mobile/src/store/history/reading';
-import { openAccount } from '@rackmates/mobile/src/store/openAccount';
 import { queuePost } from '@rackmates/mobile/src/store/queue/thunks';
 import { selectSyncStatus } from '@rackmates/mobile/src/store/sync/selectors';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
@@ -27,7 +26,7 @@ async function openApp({ isNew = true } = {}) {
   const lifter = await routes.signUp();
   const photos = { formPart: vi.fn(async () => new Blob(['jpeg'])), release: vi.fn(async () => {}) };
   const phone = createPhone(routes, { photos: photos as unknown as Photos });
-  await phone.launch(lifter, { isNew, open: openAccount });
+  await phone.launch(lifter, { isNew, autoSync: true });
   const uploaded = async () => (await accountOnServer(lifter.api)).workouts;
   async function logAndPost() {
     const { id: workoutId } = await logWorkout(phone, {});
@@ -99,7 +98,7 @@ test('a stuck import holds up no live set, and uploads in full after a relaunch'
   expect(await uploaded()).toMatchObject([{ state: 'live' }]);
 
   phone.network = working;
-  await phone.launch(lifter, { open: openAccount });
+  await phone.launch(lifter, { autoSync: true });
   await pass(SECOND);
   expect(await uploaded()).toHaveLength(151);
 });

@@ -6,6 +6,7 @@ import type { KeyValueStore } from '@rackmates/mobile/src/services/keyValue/keyV
 import type { Services } from '@rackmates/mobile/src/services/services';
 import { createSignal } from '@rackmates/mobile/src/services/signals/signal';
 import { loadAccount, type OpenAccount } from '@rackmates/mobile/src/store/loadAccount';
+import { startSync } from '@rackmates/mobile/src/store/sync/engine';
 import { exchangeWithServer } from '@rackmates/mobile/src/store/sync/exchange';
 import { pushImports } from '@rackmates/mobile/src/store/sync/push';
 import { syncRequested } from '@rackmates/mobile/src/store/sync/syncSlice';
@@ -19,14 +20,15 @@ export type Backend = { url?: string; adapter?: AxiosAdapter };
 const never = new Promise<never>(() => {});
 
 /**
- * The app's real store, storage and queue without its screens. `launch` leaves syncing to the test, unless it
- * is given the app's own `openAccount`.
+ * The app's real store, storage and queue without its screens. `launch` starts the sync engine only when
+ * `autoSync` is true; otherwise the test calls `sync`.
  */
 export function createPhone(
   { url = '', adapter = getAdapter('http') }: Backend,
   extras: Partial<Services> = {},
 ) {
   let running: OpenAccount | undefined;
+  let stopSync: (() => void) | undefined;
   let life = { isOver: true };
 
   const phone = {
@@ -50,7 +52,7 @@ export function createPhone(
       return phone.store.getState();
     },
 
-    async launch({ me, token }: { me: Me; token: string }, { isNew = false, open = loadAccount } = {}) {
+    async launch({ me, token }: { me: Me; token: string }, { isNew = false, autoSync = false } = {}) {
       phone.kill();
       const thisLife = (life = { isOver: false });
       const whileAlive = <Value>(act: () => Promise<Value>) => (thisLife.isOver ? never : act());
@@ -73,12 +75,14 @@ export function createPhone(
         token,
         adapter: (request) => whileAlive(() => phone.network(() => adapter(request), request)),
       });
-      running = await open({ services, api, me, isNew });
+      running = await loadAccount({ services, api, me, isNew });
+      stopSync = autoSync ? startSync(running.store, services) : undefined;
     },
 
     /** From this moment the app writes and sends nothing. */
     kill() {
       life.isOver = true;
+      stopSync?.();
       void running?.close();
       running = undefined;
     },

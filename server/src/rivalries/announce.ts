@@ -2,7 +2,7 @@ import type { RivalryMessage } from '@rackmates/core/rivalries/contract';
 import { rivalryTitle } from '@rackmates/core/rivalries/rivalry';
 import type { Context } from '../context';
 import { readMembers, standingsOf, userIdsOf } from './members';
-import { readersOf } from './messages';
+import { findReaderIds } from './messages';
 import type { RivalryRow } from './tables';
 
 export function push(
@@ -36,8 +36,7 @@ export async function announceMessage(
   message: RivalryMessage,
   notice?: string,
 ) {
-  const members = await readMembers(context.db, rivalry.id);
-  const readers = await readersOf(context.db, message.id, userIdsOf(members, 'joined'));
+  const readers = await findReaderIds(context.db, message.id);
   context.realtime.emit(readers, 'rivalry:message', message);
   const others = readers.filter((id) => id !== message.author.id);
   if (notice !== undefined) push(context, rivalry, others, notice);

@@ -2,6 +2,7 @@ import type { RivalryMessage } from '@rackmates/core/rivalries/contract';
 import { roundKg } from '@rackmates/core/weights/units';
 import { and, desc, eq, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
+import { prepared, type Slot } from '../db/prepared';
 import { excludeSuspended, notBlocked } from '../friends/visibility';
 import { notReported } from '../moderation/hidden';
 import { lifterColumns, toLifter } from '../users/lifter';
@@ -20,15 +21,23 @@ const readableBy = (viewerId: string | SQL) =>
     notReported(viewerId, 'message', rivalryMessages.id, rivalryMessages.userId),
   );
 
-/** Those of these lifters from whom a line is not hidden. */
-export async function readersOf(db: Database, messageId: string, userIds: string[]): Promise<string[]> {
-  if (userIds.length === 0) return [];
-  const checks = sql.join(userIds.map(readableBy), sql`, `);
-  const [line] = await db
-    .select({ isReadable: sql<boolean[]>`array[${checks}]` })
+const selectReaders = prepared('rivalry_message_readers', (db, slot: Slot<{ messageId: string }>) =>
+  db
+    .select({ userId: rivalryMembers.userId })
     .from(rivalryMessages)
-    .where(eq(rivalryMessages.id, messageId));
-  return userIds.filter((_, index) => line?.isReadable[index]);
+    .innerJoin(rivalryMembers, eq(rivalryMembers.rivalryId, rivalryMessages.rivalryId))
+    .where(
+      and(
+        eq(rivalryMessages.id, slot('messageId')),
+        eq(rivalryMembers.status, 'joined'),
+        readableBy(sql`${rivalryMembers.userId}`),
+      ),
+    ),
+);
+
+/** The ids of the joined members who may read `messageId`. */
+export async function findReaderIds(db: Database, messageId: string): Promise<string[]> {
+  return (await selectReaders(db, { messageId })).flatMap(({ userId }) => userId ?? []);
 }
 
 /** A column for a query that joins the viewer's row of `rivalryMembers`. */
@@ -49,8 +58,8 @@ export function unreadCount(db: Database, viewerId: SQL) {
   return sql<number>`(select count(*)::int from ${unread} as unread)`;
 }
 
-async function readMessages(db: Database, where: SQL | undefined, limit: number): Promise<RivalryMessage[]> {
-  const rows = await db
+function selectMessages(db: Database, where: SQL | undefined, limit: number) {
+  return db
     .select({
       line: rivalryMessages,
       author: lifterColumns,
@@ -70,20 +79,29 @@ async function readMessages(db: Database, where: SQL | undefined, limit: number)
     .where(where)
     .orderBy(desc(rivalryMessages.position))
     .limit(limit);
-  return rows.map(
-    ({ line: { id, rivalryId, position, createdAt, body, marginBefore, gain }, author, workout }) => {
-      const line = { id, rivalryId, position, createdAt, author: toLifter(author) };
-      if (!workout) return { ...line, kind: 'text', body: body ?? '' };
-      const { startedAt, endedAt, ...figures } = workout;
-      const durationMs = Math.max(0, (endedAt ?? startedAt) - startedAt);
-      const card = { ...figures, durationMs, marginBefore, marginAfter: roundKg(marginBefore + gain) };
-      return { ...line, kind: 'workout_card', card };
-    },
-  );
 }
 
+type MessageRow = Awaited<ReturnType<typeof selectMessages>>[number];
+
+function toMessage({
+  line: { id, rivalryId, position, createdAt, body, marginBefore, gain },
+  author,
+  workout,
+}: MessageRow): RivalryMessage {
+  const line = { id, rivalryId, position, createdAt, author: toLifter(author) };
+  if (!workout) return { ...line, kind: 'text', body: body ?? '' };
+  const { startedAt, endedAt, ...figures } = workout;
+  const durationMs = Math.max(0, (endedAt ?? startedAt) - startedAt);
+  const card = { ...figures, durationMs, marginBefore, marginAfter: roundKg(marginBefore + gain) };
+  return { ...line, kind: 'workout_card', card };
+}
+
+const selectMessageById = prepared('rivalry_message_by_id', (db, slot: Slot<{ id: string }>) =>
+  selectMessages(db, eq(rivalryMessages.id, slot('id')), 1),
+);
+
 export const findMessage = async (db: Database, id: string): Promise<RivalryMessage | undefined> =>
-  (await readMessages(db, eq(rivalryMessages.id, id), 1))[0];
+  (await selectMessageById(db, { id })).map(toMessage)[0];
 
 export async function readPage(
   db: Database,
@@ -92,12 +110,12 @@ export async function readPage(
   before: number | undefined,
 ) {
   const older = before === undefined ? undefined : lt(rivalryMessages.position, before);
-  const found = await readMessages(
+  const found = await selectMessages(
     db,
     and(eq(rivalryMessages.rivalryId, rivalryId), older, readableBy(viewerId)),
     PAGE + 1,
   );
-  return { messages: found.slice(0, PAGE), hasOlder: found.length > PAGE };
+  return { messages: found.slice(0, PAGE).map(toMessage), hasOlder: found.length > PAGE };
 }
 
 type NewLine = Omit<typeof rivalryMessages.$inferInsert, 'rivalryId' | 'position'>;

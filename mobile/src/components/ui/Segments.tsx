@@ -1,12 +1,51 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { CountBadge } from './CountBadge';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
+interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  badge?: number;
+}
+
+interface SegmentProps<Value> extends SegmentOption<Value> {
+  isSelected: boolean;
+  onChange: (value: Value) => unknown;
+}
+
+function Segment<Value>({ value, label, badge = 0, isSelected, onChange }: SegmentProps<Value>) {
+  return (
+    <Tap
+      role="tab"
+      label={label}
+      aria-selected={isSelected}
+      style={styles.segment}
+      onPress={() => onChange(value)}
+    >
+      <View style={[styles.thumb, isSelected && styles.selected]}>
+        <Text
+          variant="label"
+          color={isSelected ? 'text' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {label}
+        </Text>
+        <CountBadge count={badge} />
+      </View>
+    </Tap>
+  );
+}
+
+// `memo` erases the type parameter, which the assertion restores.
+const MemoizedSegment = memo(Segment) as typeof Segment;
+
 interface SegmentsProps<Value extends string> {
   label: string;
-  options: readonly { value: Value; label: string; badge?: number }[];
+  options: readonly SegmentOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => unknown;
 }
@@ -14,31 +53,14 @@ interface SegmentsProps<Value extends string> {
 export function Segments<Value extends string>({ label, options, value, onChange }: SegmentsProps<Value>) {
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Tap
-            key={option.value}
-            role="tab"
-            label={option.label}
-            aria-selected={selected}
-            style={styles.segment}
-            onPress={() => onChange(option.value)}
-          >
-            <View style={[styles.thumb, selected && styles.selected]}>
-              <Text
-                variant="label"
-                color={selected ? 'text' : 'muted'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {option.label}
-              </Text>
-              <CountBadge count={option.badge ?? 0} />
-            </View>
-          </Tap>
-        );
-      })}
+      {options.map((option) => (
+        <MemoizedSegment
+          key={option.value}
+          {...option}
+          isSelected={option.value === value}
+          onChange={onChange}
+        />
+      ))}
     </View>
   );
 }

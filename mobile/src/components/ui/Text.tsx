@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { themedStyles, typeScale, type ColorRole, type TextVariant } from '../../theme';
 
@@ -13,7 +14,7 @@ interface TextProps extends NativeTextProps {
 
 const MAX_TEXT_SCALE = 1.6;
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   centered,
@@ -37,7 +38,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const styles = themedStyles(() => ({
   ...typeScale,

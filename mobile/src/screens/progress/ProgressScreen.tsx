@@ -12,10 +12,34 @@ import { usePeriodChoice } from './period/usePeriodChoice';
 import { DigestPrefetch } from './DigestPrefetch';
 import { RecentRecords } from './records/RecentRecords';
 
-export function ProgressScreen() {
-  const navigation = useNavigation();
+function PeriodSection() {
   const { period, today, choose } = usePeriodChoice();
   const { firstOpenDay } = usePremium();
+  return (
+    <>
+      <PeriodPicker period={period} today={today} onChoose={choose} />
+      {firstOpenDay && isDayLocked(period.from, firstOpenDay) ? (
+        <>
+          <LockedHistory
+            title="This period is locked"
+            message={`It starts more than ${FREE_HISTORY_DAYS} days ago. Premium opens all of your history.`}
+          />
+          <Button
+            small
+            look="link"
+            label={`Show the last ${FREE_HISTORY_DAYS} days`}
+            onPress={() => choose({ kind: 'custom', from: firstOpenDay, to: today })}
+          />
+        </>
+      ) : (
+        <PeriodReport period={period} today={today} onZoom={choose} />
+      )}
+    </>
+  );
+}
+
+export function ProgressScreen() {
+  const navigation = useNavigation();
   const page = useRef<ScrollView>(null);
   useScrollToTop(page);
 
@@ -26,23 +50,7 @@ export function ProgressScreen() {
     <Screen header={<Header title="Progress" wayOut="none" actions={records} />}>
       <Scroll ref={page}>
         <RestoreProgress />
-        <PeriodPicker period={period} today={today} onChoose={choose} />
-        {firstOpenDay && isDayLocked(period.from, firstOpenDay) ? (
-          <>
-            <LockedHistory
-              title="This period is locked"
-              message={`It starts more than ${FREE_HISTORY_DAYS} days ago. Premium opens all of your history.`}
-            />
-            <Button
-              small
-              look="link"
-              label={`Show the last ${FREE_HISTORY_DAYS} days`}
-              onPress={() => choose({ kind: 'custom', from: firstOpenDay, to: today })}
-            />
-          </>
-        ) : (
-          <PeriodReport period={period} today={today} onZoom={choose} />
-        )}
+        <PeriodSection />
         <DeferredRender>
           <RecentRecords />
           <DigestPrefetch />

@@ -3,7 +3,7 @@ import { MUSCLE_LABELS } from '@rackmates/core/exercises/labels';
 import type { MuscleTally } from '@rackmates/core/progress/breakdown';
 import { memo } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G, Path, Use } from 'react-native-svg';
 import { Row } from '../../../components/ui';
 import { formatNames } from '../../../format/words';
 import { heatColors, palette, space, themedStyles } from '../../../theme';
@@ -44,8 +44,8 @@ function Body({ side, muscles, onOpen }: BodyProps & { side: Side }) {
   return (
     <View onStartShouldSetResponder={() => true} onResponderRelease={open} style={styles.body}>
       <Svg width={width} height={height} viewBox={`${-width / 2} 0 ${width} ${height}`}>
-        {half}
-        <G transform="scale(-1, 1)">{half}</G>
+        <G id={`half-${side}`}>{half}</G>
+        <Use href={`#half-${side}`} transform="scale(-1, 1)" />
       </Svg>
     </View>
   );

@@ -5,7 +5,15 @@ import type { Day } from '@rackmates/core/time/day';
 import { useMemo, useState } from 'react';
 import { LockedHistory } from '../../../components/progress/LockedHistory';
 import { Unread } from '../../../components/progress/Unread';
-import { EmptyState, Header, Screen, Scroll, SectionTitle, Segments } from '../../../components/ui';
+import {
+  DeferredRender,
+  EmptyState,
+  Header,
+  Screen,
+  Scroll,
+  SectionTitle,
+  Segments,
+} from '../../../components/ui';
 import { KIND_NAMES } from '../../../format/records';
 import { useExerciseLookup } from '../../../hooks/data/account';
 import { useRecordEntries } from '../../../hooks/data/records';
@@ -27,13 +35,15 @@ function Climb({ history, today }: { history: RecordHistory; today: Day }) {
     <>
       <ClimbCard kind={kind} climb={steps} lockedSteps={lockedSteps} today={today} />
       <SectionTitle title="How it climbed" />
-      <ClimbSteps kind={kind} steps={steps} today={today} />
-      {lockedSteps > 0 && (
-        <LockedHistory
-          title="See the whole climb"
-          message={`Premium opens the steps from more than ${FREE_HISTORY_DAYS} days ago.`}
-        />
-      )}
+      <DeferredRender>
+        <ClimbSteps kind={kind} steps={steps} today={today} />
+        {lockedSteps > 0 && (
+          <LockedHistory
+            title="See the whole climb"
+            message={`Premium opens the steps from more than ${FREE_HISTORY_DAYS} days ago.`}
+          />
+        )}
+      </DeferredRender>
     </>
   );
 }

@@ -33,7 +33,7 @@ export function usePeriodFigures(period: Period): Stored<PeriodFigures> {
 
   const figures = useMemo(() => {
     if (!digests) return undefined;
-    const workouts = inRange(digests, period);
+    const workouts = comparable ? inRange(digests, period) : digests;
     const exercises = totalsByExercise(workouts);
     return {
       period,

@@ -18,6 +18,7 @@ import { logRows, type LogRow } from './logRows';
 import { NoWorkouts } from './NoWorkouts';
 import { TodayPanel } from './TodayPanel';
 import { useJumpToDay } from './useJumpToDay';
+import { useLastFocusedValue } from './useLastFocusedValue';
 
 // A workout that was just finished belongs in view, and must not push "Start workout" off the top.
 const LET_ROWS_SHIFT = { disabled: true };
@@ -29,7 +30,9 @@ export function LogScreen() {
   const open = useOpenWorkout();
   const { firstOpenDay } = usePremium();
   const history = useRecentDigests();
-  const { data: digests, hasMore } = history;
+  const { hasMore } = history;
+  // An import changes history once per batch, which must not re-render the list behind it.
+  const digests = useLastFocusedValue(history.data);
   const rows = useMemo(() => logRows(digests ?? [], firstOpenDay, hasMore), [digests, firstOpenDay, hasMore]);
   const list = useRef<FlashListRef<LogRow>>(null);
   const jumpTo = useJumpToDay(list, rows, history.loadBackTo);
@@ -58,7 +61,7 @@ export function LogScreen() {
         ListFooterComponent={
           hasMore ? (
             <Unread stored={history} count={2} height={128} />
-          ) : rows.length === 0 ? (
+          ) : digests?.length === 0 ? (
             <NoWorkouts />
           ) : null
         }

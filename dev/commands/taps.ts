@@ -19,7 +19,8 @@ const rowSchema = z.object({
 async function readHistory(file: string | undefined) {
   if (!file) throw new Error('No file was named.');
   // npm runs a script from the project's root, and leaves the caller's folder in INIT_CWD.
-  const text = await readFile(resolve(process.env.INIT_CWD ?? '.', file), 'utf8');
+  const environment: NodeJS.Dict<string> = process.env;
+  const text = await readFile(resolve(environment.INIT_CWD ?? '.', file), 'utf8');
   return Papa.parse(text, { header: true, skipEmptyLines: true }).data.map((row, index) => {
     const { data, error } = rowSchema.safeParse(row);
     if (error) throw new Error(`Line ${index + 2} can’t be read.\n${z.prettifyError(error)}`);

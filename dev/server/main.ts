@@ -7,7 +7,8 @@ import { prepareDevDatabase } from './localDatabase';
 
 async function run() {
   const databaseUrl = await prepareDevDatabase();
-  const { PORT = '4000', APP_PORT = '8081', HOST: host = '127.0.0.1' } = process.env;
+  const environment: NodeJS.Dict<string> = process.env;
+  const { PORT = '4000', APP_PORT = '8081', HOST: host = '127.0.0.1' } = environment;
   let ready = false;
   const server = await startDevServer({
     databaseUrl,

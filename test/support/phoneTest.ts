@@ -17,7 +17,6 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads the fixtures in use from this pattern.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

@@ -4,7 +4,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { shortName } from '../../../components/compete/raceWords';
 import { Appear, Avatar, Column, Row, Text } from '../../../components/ui';
 import { useDisplay } from '../../../hooks/useDisplay';
-import { palette, radius, space, themedStyles } from '../../../theme';
+import { palette, radius, themedStyles } from '../../../theme';
 import { useGlide } from '../useGlide';
 
 const GOLD = { metal: 'record', height: 88, face: 72 } as const;

@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // More than four workers can exhaust PostgreSQL's default max_connections of 100.
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       {
         test: {

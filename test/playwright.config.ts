@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { launchOptions, phone } from './support/chromium';
 
 // Sample workouts are made here and read in the browser, and both must agree on the day.
@@ -9,7 +10,8 @@ export default defineConfig({
   globalSetup: './support/webApp.ts',
   outputDir: './test-results',
   fullyParallel: true,
-  workers: '100%',
+  // More than four workers can exhaust PostgreSQL's default max_connections of 100.
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },

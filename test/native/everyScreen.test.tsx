@@ -77,7 +77,9 @@ afterAll(async () => {
 });
 
 test('every stack screen has a test here', () => {
-  expect([...Object.keys(SCREENS), 'LiveWorkout', 'Paywall'].sort()).toEqual(Object.keys(stackScreens).sort());
+  expect([...Object.keys(SCREENS), 'LiveWorkout', 'Paywall'].sort()).toEqual(
+    Object.keys(stackScreens).sort(),
+  );
 });
 
 test.each(Object.entries(SCREENS))('the %s screen renders', async (name, expectedText) => {

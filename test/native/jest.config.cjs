@@ -25,6 +25,7 @@ function project(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 240_000,
+  maxWorkers: 2,
   // Timers that outlive the unmounted app would otherwise keep the process running.
   forceExit: true,
 };

@@ -1,3 +1,4 @@
+import { POLL_EVERY } from '@rackmates/core/crew/presence';
 import { DAY } from '@rackmates/core/time/spans';
 import { challenge, say, startRivalry } from '@rackmates/dev/sampleCrew/rivalries/acts';
 import { makeFriends } from '@rackmates/dev/sampleCrew/social/acts';
@@ -170,4 +171,25 @@ test('a tenth invitee, a bad end date and a non-friend are each refused at the f
   await rival(page, 'A').click();
   await press(page, 'Send challenge');
   await expect(shown(page, 'Waiting for B, C and 6 others')).toBeVisible();
+});
+
+test('Rivalry Detail polls for new messages while the socket is disconnected', async ({
+  openApp,
+  newLifter,
+  server,
+}) => {
+  const [viewer, sender] = [await newLifter(), await newLifter()];
+  const { id } = await startRivalry(server, viewer, [sender]);
+  await say(sender, id, 'First message');
+  const page = await openApp(viewer, {
+    path: `/rivalries/${id}`,
+    switches: { socket: false },
+    now: Date.now(),
+  });
+  await shown(page, 'First message').waitFor();
+  await say(sender, id, 'Still here');
+  await expect(async () => {
+    await page.clock.fastForward(POLL_EVERY);
+    await expect(shown(page, 'Still here')).toBeVisible({ timeout: 2000 });
+  }).toPass();
 });

@@ -1,20 +1,18 @@
-import { expoEnvironment } from '@rackmates/dev/server/expoEnvironment';
-import { execFile } from 'node:child_process';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { runExpoExport } from '../support/expoExport';
 
 let output;
 
 beforeAll(async () => {
   output = await mkdtemp(join(tmpdir(), 'rackmates-bundles-'));
   // Minifying and compiling to bytecode add minutes and change nothing about what goes in.
-  const command = 'expo export --platform ios --platform android --source-maps --no-minify --no-bytecode';
-  await promisify(execFile)('npx', [...command.split(' '), '--output-dir', output], {
-    cwd: join(import.meta.dirname, '../../mobile'),
-    env: { ...expoEnvironment, NODE_ENV: 'production', EXPO_PUBLIC_API_URL: 'https://rackmates.invalid' },
+  const flags = '--platform ios --platform android --source-maps --no-minify --no-bytecode'.split(' ');
+  await runExpoExport(join(import.meta.dirname, '../../mobile'), [...flags, '--output-dir', output], {
+    NODE_ENV: 'production',
+    EXPO_PUBLIC_API_URL: 'https://rackmates.invalid',
   });
 }, 900_000);
 

@@ -1,21 +1,16 @@
-import { expoEnvironment } from '@rackmates/dev/server/expoEnvironment';
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import sirv from 'sirv';
+import { runExpoExport } from './expoExport';
 
 const DEV = join(import.meta.dirname, '../../dev');
 
 /** Exports the dev entry as a production web build. `SKIP_BUILD=1` keeps the last one. */
 export default async function buildWebApp() {
   if (process.env.SKIP_BUILD) return;
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], {
-    cwd: DEV,
-    env: expoEnvironment,
-  });
+  await runExpoExport(DEV, ['--platform', 'web']);
 }
 
 export async function serveWebApp() {

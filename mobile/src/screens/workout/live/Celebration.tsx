@@ -1,10 +1,10 @@
 import type { Gain } from '@rackmates/core/records/gains';
 import { memo, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Appear, Column, Icon, Row, Text } from '../../../components/ui';
 import { formatKinds, formatRecord, formatRise } from '../../../format/records';
 import { useUnit } from '../../../hooks/data/account';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { column, radius, shadow, space, themedStyles } from '../../../theme';
 
 interface CelebrationProps {
@@ -21,11 +21,13 @@ export const Celebration = memo(function Celebration({ gain, onDone }: Celebrati
   const top = useSafeAreaInsets().top + UNDER_TITLE;
   const title = `New record · ${formatRecord(gain.kind, gain.value, unit)}`;
   const [kinds, rise] = [formatKinds(gain), formatRise(gain, unit)];
+  const announcement = `${title}. ${kinds}, ${rise}`;
+  useAnnouncement(announcement);
+  // A new `announcement` restarts the dismissal timer.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${kinds}, ${rise}`);
     const timer = setTimeout(() => onDone(null), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [title, kinds, rise, onDone]);
+  }, [announcement, onDone]);
   return (
     <Appear from="small" role="status" style={[styles.layer, { top }]}>
       <Row gap="md" style={styles.card}>

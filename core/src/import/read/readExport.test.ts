@@ -21,6 +21,14 @@ describe('units', () => {
       { weightKg: 0 },
     ]);
   });
+
+  test('the decimal mark in a second weight column resolves an ambiguous number in the first', async () => {
+    const file = [
+      'Date;Exercise;Category;Weight (kg);Weight (lbs);Reps;Distance',
+      '2026-03-02;Curl;Biceps;1,125;2,48;10;',
+    ].join('\n');
+    expect(await setsOf(file)).toMatchObject([{ weightKg: 1.125 }]);
+  });
 });
 
 describe('what carries over', () => {

@@ -10,6 +10,8 @@ import { cellOf, readTable, type Row } from './table';
 
 const UTC_INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
+const NUMBER_FIELDS: Field[] = ['weight', 'kg', 'lb', 'assistance', 'reps', 'rpe'];
+
 type Reader<Value> = (row: Row, field: Field) => Value;
 
 /** A file's rows, with readers that know how this file writes each kind of value. */
@@ -41,7 +43,7 @@ export async function openSheet(
     for (const date of [cell(row, 'date'), cell(row, 'end')]) {
       if (!seen.dates.has(date)) seen.dates.set(date, row.number);
     }
-    seen.numbers.add(cell(row, 'weight')).add(cell(row, 'reps')).add(cell(row, 'rpe'));
+    for (const field of NUMBER_FIELDS) seen.numbers.add(cell(row, field));
     seen.durations.add(cell(row, 'duration'));
   });
 

@@ -26,6 +26,4 @@ module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 240_000,
   maxWorkers: 2,
-  // Timers that outlive the unmounted app would otherwise keep the process running.
-  forceExit: true,
 };

@@ -12,11 +12,11 @@ const isRefused = (error: unknown) =>
 /** A read whose last refresh failed is kept too, since that is when it is needed. `gcTime: 0` opts out. */
 export const isWorthKeeping = (query: Query): boolean => query.state.data !== undefined && query.gcTime > 0;
 
-export const createQueryClient = () =>
+export const createQueryClient = (gcTime = CACHE_LIFE) =>
   new QueryClient({
     defaultOptions: {
       queries: {
-        gcTime: CACHE_LIFE,
+        gcTime,
         staleTime: 5 * SECOND,
         retry: (failures, error) => failures < RETRIES && !isRefused(error),
       },

@@ -7,7 +7,8 @@ import { AuthStack } from '../navigation/AuthStack';
 import { NavigationRoot } from '../navigation/NavigationRoot';
 
 export function SignedOut({ ending }: { ending: SessionEnding }) {
-  const [client] = useState(createQueryClient);
+  // With a `gcTime` of 0, no cached reply or timer outlives these screens.
+  const [client] = useState(() => createQueryClient(0));
   return (
     <QueryClientProvider client={client}>
       <ApiProvider>

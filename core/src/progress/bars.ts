@@ -1,9 +1,9 @@
 import type { DayRange } from '../time/day';
 import type { WorkoutDigest } from '../workouts/digest';
-import { firstDayOf, splitRange, type CalendarUnit } from './calendarUnits';
-import { groupWorkouts } from './groups';
+import { splitRange, type CalendarUnit } from './calendarUnits';
 import { calendarPeriod, lengthInDays, type Period } from './period';
-import { inRange, totalsOf, type Totals } from './totals';
+import { sliceByRange } from './sliceByRange';
+import { totalsOf, type Totals } from './totals';
 
 export interface Bar extends DayRange {
   totals: Totals;
@@ -18,12 +18,10 @@ export function barUnit(range: DayRange): CalendarUnit {
   return days <= 3 * 366 ? 'month' : 'year';
 }
 
-export function barsOf(digests: readonly WorkoutDigest[], range: DayRange): Bar[] {
-  const unit = barUnit(range);
-  const groups = groupWorkouts(unit, inRange(digests, range));
-  return splitRange(unit, range).map((piece) => {
-    const workouts = groups.get(firstDayOf(unit, piece.from)) ?? [];
-    return { ...piece, workouts, totals: totalsOf(workouts) };
+export function barsOf(newestFirst: readonly WorkoutDigest[], range: DayRange): Bar[] {
+  return splitRange(barUnit(range), range).map((barRange) => {
+    const workouts = sliceByRange(newestFirst, barRange);
+    return { ...barRange, workouts, totals: totalsOf(workouts) };
   });
 }
 

@@ -9,11 +9,11 @@ const daysCompared = (starts, period, now) =>
     { period, before: periodBefore(period), now: new Date(now).getTime() },
   ).map(({ day }) => day);
 
-const lastWeek = ['2026-12-28', '2026-12-29', '2026-12-31', '2027-01-02'];
+const lastWeek = ['2027-01-02', '2026-12-31', '2026-12-29', '2026-12-28'];
 const thisWeek = calendarPeriod('week', '2027-01-05');
 
 test('on a Tuesday the unfinished week meets only Monday and Tuesday of the week before', () => {
-  expect(daysCompared(lastWeek, thisWeek, '2027-01-05T21:00')).toEqual(['2026-12-28', '2026-12-29']);
+  expect(daysCompared(lastWeek, thisWeek, '2027-01-05T21:00')).toEqual(['2026-12-29', '2026-12-28']);
 });
 
 test('a morning is not held against an evening’s workout', () => {
@@ -26,7 +26,7 @@ test('a finished period meets the whole of the one before', () => {
 
 test('late in March the whole of February has elapsed, and none of March is counted twice', () => {
   const march = calendarPeriod('month', '2027-03-01');
-  expect(daysCompared(['2027-02-28', '2027-03-01'], march, '2027-03-30T20:00')).toEqual(['2027-02-28']);
+  expect(daysCompared(['2027-03-01', '2027-02-28'], march, '2027-03-30T20:00')).toEqual(['2027-02-28']);
 });
 
 test.each([

@@ -2,17 +2,17 @@ import { addDays } from 'date-fns/addDays';
 import { dayOf, daysBetween, isWithin } from '../time/day';
 import type { WorkoutDigest } from '../workouts/digest';
 import type { Period } from './period';
-import { inRange } from './totals';
+import { sliceByRange } from './sliceByRange';
 
 /**
  * The workouts of the period before that a period is held against. An unfinished period meets only the
  * same elapsed part, down to the time of day, or every Monday morning would read as a collapse.
  */
 export function comparableWorkouts(
-  digests: readonly WorkoutDigest[],
+  newestFirst: readonly WorkoutDigest[],
   { period, before, now }: { period: Period; before: Period; now: number },
 ): WorkoutDigest[] {
-  const whole = inRange(digests, before);
+  const whole = sliceByRange(newestFirst, before);
   if (!isWithin(dayOf(now), period)) return whole;
   const samePoint = addDays(now, daysBetween(period.from, before.from)).getTime();
   const sameDay = dayOf(samePoint);

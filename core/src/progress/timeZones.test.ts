@@ -5,7 +5,7 @@ import { barsOf } from './bars';
 import { comparableWorkouts } from './comparison';
 import { groupWorkouts } from './groups';
 import { calendarPeriod, periodBefore } from './period';
-import { inRange } from './totals';
+import { sliceByRange } from './sliceByRange';
 
 const travelTo = (timeZone) => vi.stubEnv('TZ', timeZone);
 afterEach(() => vi.unstubAllEnvs());
@@ -20,16 +20,16 @@ test('in Kolkata, 00:55 on Monday is Monday and the new week', () => {
 test('training from Sunday 23:55 to Monday 00:40 is one workout, in Sunday’s week on Log and Progress', () => {
   const digests = [aDigest('2027-01-10T23:55', { endedAt: new Date('2027-01-11T00:40').getTime() })];
   expect([...groupWorkouts('week', digests).keys()]).toEqual(['2027-01-04']);
-  expect(inRange(digests, calendarPeriod('week', '2027-01-10'))).toHaveLength(1);
-  expect(inRange(digests, calendarPeriod('week', '2027-01-11'))).toHaveLength(0);
+  expect(sliceByRange(digests, calendarPeriod('week', '2027-01-10'))).toHaveLength(1);
+  expect(sliceByRange(digests, calendarPeriod('week', '2027-01-11'))).toHaveLength(0);
 });
 
 test('in Berlin, the week of 22 March 2027 runs from 21 March 23:00 to 28 March 22:00 UTC', () => {
   travelTo('Europe/Berlin');
   const week = calendarPeriod('week', '2027-03-22');
   const edges = ['2027-03-21T22:59Z', '2027-03-21T23:00Z', '2027-03-28T21:59Z', '2027-03-28T22:00Z'];
-  const digests = edges.map((start) => aDigest(start));
-  expect(inRange(digests, week)).toEqual(digests.slice(1, 3));
+  const digests = edges.toReversed().map((start) => aDigest(start));
+  expect(sliceByRange(digests, week)).toEqual(digests.slice(1, 3));
   expect(barsOf(digests, week).map(({ totals }) => totals.workouts)).toEqual([1, 0, 0, 0, 0, 0, 1]);
 });
 

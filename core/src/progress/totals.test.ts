@@ -5,7 +5,8 @@ import { dateOf, shiftDay } from '../time/day';
 import { digestWorkout } from '../workouts/digest';
 import { barsOf } from './bars';
 import { totalsByExercise } from './breakdown';
-import { inRange, METRICS, totalsOf } from './totals';
+import { sliceByRange } from './sliceByRange';
+import { METRICS, totalsOf } from './totals';
 
 const day = fc.integer({ min: 0, max: 1500 }).map((offset) => shiftDay('2023-01-01', offset));
 const lift = fc.record({
@@ -36,7 +37,8 @@ function applyEdit(workouts, { workout, set, change }) {
 }
 
 const sum = (values) => values.reduce((a, b) => a + b, 0);
-const totalsIn = (workouts, span) => totalsOf(inRange(workouts.map(digestWorkout), span));
+const digestNewestFirst = (workouts) => workouts.map(digestWorkout).sort((a, b) => b.startedAt - a.startedAt);
+const totalsIn = (workouts, span) => totalsOf(sliceByRange(digestNewestFirst(workouts), span));
 
 function expectToAddUp(parts, whole, metrics = METRICS) {
   for (const metric of metrics) expect(sum(parts.map((part) => part[metric]))).toBeCloseTo(whole[metric], 4);
@@ -80,13 +82,13 @@ test('adjacent ranges add up', () => {
 test('a period’s bars, and its exercises, add up to its totals', () => {
   fc.assert(
     fc.property(history, range, (workouts, span) => {
-      const digests = workouts.map(digestWorkout);
+      const digests = digestNewestFirst(workouts);
       const whole = totalsIn(workouts, span);
       expectToAddUp(
         barsOf(digests, span).map((bar) => bar.totals),
         whole,
       );
-      expectToAddUp(totalsByExercise(inRange(digests, span)), whole, ['sets', 'reps', 'volumeKg']);
+      expectToAddUp(totalsByExercise(sliceByRange(digests, span)), whole, ['sets', 'reps', 'volumeKg']);
     }),
   );
 });

@@ -1,4 +1,3 @@
-import { isWithin, type Day, type DayRange } from '../time/day';
 import { roundKg } from '../weights/units';
 import type { WorkoutDigest } from '../workouts/digest';
 
@@ -17,6 +16,3 @@ export function totalsOf(digests: readonly WorkoutDigest[]): Totals {
   }
   return { ...totals, volumeKg: roundKg(totals.volumeKg) };
 }
-
-export const inRange = <Dated extends { day: Day }>(items: readonly Dated[], range: DayRange): Dated[] =>
-  items.filter(({ day }) => isWithin(day, range));

@@ -2,12 +2,18 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { useCompeteBadge } from '../hooks/compete/useCompeteBadge';
 import { useCrewBadge } from '../hooks/crew/useCrewBadge';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { column, themedStyles } from '../theme';
 import { TabButton } from './TabButton';
 import type { TabParams } from './tabParams';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const badges: Record<string, number> = { Crew: useCrewBadge(), Compete: useCompeteBadge() };
+  const selectTab = useStableCallback((name: keyof TabParams) => {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  });
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" aria-label="Main" style={styles.tabs}>
@@ -17,10 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             name={name as keyof TabParams}
             selected={index === state.index}
             badge={badges[name] ?? 0}
-            onPress={() => {
-              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-              navigation.navigate(name);
-            }}
+            onSelect={selectTab}
           />
         ))}
       </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { CountBadge, Icon, Tap, Text, useNativeDriver } from '../components/ui';
 import { useDisplay } from '../hooks/useDisplay';
@@ -17,10 +17,10 @@ interface TabButtonProps {
   name: keyof TabParams;
   selected: boolean;
   badge: number;
-  onPress: () => void;
+  onSelect: (name: keyof TabParams) => void;
 }
 
-export function TabButton({ name, selected, badge, onPress }: TabButtonProps) {
+export const TabButton = memo(function TabButton({ name, selected, badge, onSelect }: TabButtonProps) {
   const { reducedMotion } = useDisplay();
   const [scale] = useState(() => new Animated.Value(1));
   const springTo = (toValue: number) => {
@@ -34,7 +34,7 @@ export function TabButton({ name, selected, badge, onPress }: TabButtonProps) {
       label={badge > 0 ? `${name}, ${badge} new` : name}
       aria-selected={selected}
       style={styles.tab}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       onPressIn={() => springTo(0.85)}
       onPressOut={() => springTo(1)}
     >
@@ -48,7 +48,7 @@ export function TabButton({ name, selected, badge, onPress }: TabButtonProps) {
       <CountBadge count={badge} style={styles.badge} />
     </Tap>
   );
-}
+});
 
 const styles = themedStyles((palette) => ({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: space.sm, paddingBottom: space.xs },

@@ -1,4 +1,4 @@
-import { inRange } from '@rackmates/core/progress/totals';
+import { sliceByRange } from '@rackmates/core/progress/sliceByRange';
 import type { Day, DayRange } from '@rackmates/core/time/day';
 import { useCallback, useMemo, useState } from 'react';
 import { chunkOf, chunksWithin, RECENT_WORKOUTS, recentChunks, type Chunk } from '../../store/history/chunks';
@@ -16,7 +16,7 @@ export function useDigests(range: DayRange | null) {
   const { from, to } = range ?? {};
   const chunks = useMemo(() => (from && to ? chunksWithin(index, { from, to }) : []), [index, from, to]);
   const { items, isWhole } = useDigestChunks(chunks);
-  const digests = useMemo(() => (from && to ? inRange(items, { from, to }) : items), [items, from, to]);
+  const digests = useMemo(() => (from && to ? sliceByRange(items, { from, to }) : items), [items, from, to]);
   const load = useMemo(() => loadDigests(chunks), [chunks]);
   return useStored(isWhole ? digests : undefined, load);
 }
@@ -41,6 +41,11 @@ export function useRecentDigests() {
   );
 
   const hasMore = !isWhole || chunks.length < Object.keys(index).length;
-  const stored = useStored(isWhole || shown > 0 ? items : undefined, load, !isWhole);
-  return { ...stored, hasMore, loadMore, loadBackTo };
+  const { data, error, retry } = useStored(isWhole || shown > 0 ? items : undefined, load, !isWhole);
+  return useMemo(
+    () => ({ data, error, retry, hasMore, loadMore, loadBackTo }),
+    [data, error, retry, hasMore, loadMore, loadBackTo],
+  );
 }
+
+export type RecentDigests = ReturnType<typeof useRecentDigests>;

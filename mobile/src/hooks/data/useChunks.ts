@@ -13,6 +13,6 @@ export function useChunks<Item>(chunks: Chunk[], loadedIn: (history: HistoryStat
   return useMemo(() => {
     const gap = lists.indexOf(undefined);
     const ready = gap < 0 ? lists : lists.slice(0, gap);
-    return { items: ready.flatMap((list) => list ?? []), isWhole: gap < 0 };
+    return { items: new Array<Item>().concat(...ready.map((list) => list ?? [])), isWhole: gap < 0 };
   }, [lists]);
 }

@@ -1,9 +1,11 @@
 import { EARLIEST_DAY, periodAfter, periodBefore, withEnd } from '@rackmates/core/progress/period';
 import type { Period, PeriodKind } from '@rackmates/core/progress/period';
 import { dateOf, dayOf, type Day } from '@rackmates/core/time/day';
+import { memo } from 'react';
 import { periodTitle } from '../../../components/progress/periodWords';
 import { Column, IconButton, Row, Segments, Text, type IconName } from '../../../components/ui';
 import { useServices } from '../../../hooks/useServices';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 
 const KINDS = [
   { value: 'week', label: 'Week' },
@@ -44,26 +46,40 @@ function RangeFields({ period, today, onChoose }: PeriodPickerProps) {
   );
 }
 
+const MemoizedIconButton = memo(IconButton);
+
+interface StepButtonProps extends Pick<PeriodPickerProps, 'onChoose'> {
+  target: Period | null;
+  icon: IconName;
+  label: string;
+}
+
+function StepButton({ target, onChoose, ...buttonProps }: StepButtonProps) {
+  const chooseTarget = useStableCallback(() => target && onChoose(target));
+  return <MemoizedIconButton ground="clear" disabled={!target} onPress={chooseTarget} {...buttonProps} />;
+}
+
 export function PeriodPicker(props: PeriodPickerProps) {
   const { period, today, onChoose } = props;
-  const stepper = (target: Period | null, icon: IconName, label: string) => (
-    <IconButton
-      label={label}
-      icon={icon}
-      ground="clear"
-      disabled={!target}
-      onPress={() => target && onChoose(target)}
-    />
-  );
   return (
     <Column gap="xs">
       <Segments label="Period" options={KINDS} value={period.kind} onChange={onChoose} />
       <Row>
-        {stepper(periodBefore(period), 'chevron-back', 'Previous period')}
+        <StepButton
+          label="Previous period"
+          icon="chevron-back"
+          target={periodBefore(period)}
+          onChoose={onChoose}
+        />
         <Text role="heading" aria-live="polite" variant="heading" centered grow>
           {periodTitle(period, today)}
         </Text>
-        {stepper(periodAfter(period, today), 'chevron-forward', 'Next period')}
+        <StepButton
+          label="Next period"
+          icon="chevron-forward"
+          target={periodAfter(period, today)}
+          onChoose={onChoose}
+        />
       </Row>
       {period.kind === 'custom' && <RangeFields {...props} />}
     </Column>

@@ -2,7 +2,8 @@ import { isDayLocked } from '@rackmates/core/premium/gates';
 import { barsOf, type Bar } from '@rackmates/core/progress/bars';
 import { totalsByExercise, totalsByMuscle, type MuscleTally } from '@rackmates/core/progress/breakdown';
 import { periodBefore, type Period } from '@rackmates/core/progress/period';
-import { inRange, totalsOf, type Totals } from '@rackmates/core/progress/totals';
+import { sliceByRange } from '@rackmates/core/progress/sliceByRange';
+import { totalsOf, type Totals } from '@rackmates/core/progress/totals';
 import type { ExerciseTally, WorkoutDigest } from '@rackmates/core/workouts/digest';
 import { useMemo, useState } from 'react';
 import { useExerciseLookup } from '../../../hooks/data/account';
@@ -33,12 +34,12 @@ export function usePeriodFigures(period: Period): Stored<PeriodFigures> {
 
   const figures = useMemo(() => {
     if (!digests) return undefined;
-    const workouts = comparable ? inRange(digests, period) : digests;
+    const workouts = comparable ? sliceByRange(digests, period) : digests;
     const exercises = totalsByExercise(workouts);
     return {
       period,
       totals: totalsOf(workouts),
-      before: before && { period: before, workouts: comparable ? inRange(digests, before) : null },
+      before: before && { period: before, workouts: comparable ? sliceByRange(digests, before) : null },
       bars: barsOf(workouts, period),
       exercises,
       muscles: totalsByMuscle(exercises, (id) => exerciseOf(id).primaryMuscle),

@@ -8,7 +8,7 @@ import { createBrowserServices } from './browserServices';
 import { SoleTab } from './SoleTab';
 import { localBilling } from './standIns/localBilling';
 
-if (Platform.OS === 'web') {
+function startInBrowser() {
   const services = createBrowserServices();
   registerRootComponent(() => (
     <Workbench>
@@ -17,7 +17,14 @@ if (Platform.OS === 'web') {
       </SoleTab>
     </Workbench>
   ));
-} else {
+}
+
+function startOnPhone() {
   const services = { ...createDeviceServices(apiUrl), billing: localBilling };
   registerRootComponent(() => <App services={services} />);
 }
+
+// React Native Web throws and catches an error as it loads. With DevTools or Playwright attached, V8 then parses
+// every function on the call stack again, so the bundle's top level must have returned by that time.
+if (Platform.OS === 'web') queueMicrotask(startInBrowser);
+else startOnPhone();

@@ -29,12 +29,7 @@ interface RequestParts {
   body?: unknown;
 }
 
-export function createApiClient({
-  baseUrl,
-  token = null,
-  adapter,
-  onTokenRefused,
-}: ApiClientOptions): ApiClient {
+function createHttp({ baseUrl, token, adapter, onTokenRefused }: ApiClientOptions): AxiosInstance {
   const http = create({
     baseURL: baseUrl,
     timeout: TIMEOUT_MS,
@@ -46,14 +41,23 @@ export function createApiClient({
     if (error.status === 401 && token) onTokenRefused?.();
     throw error;
   });
+  return http;
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  // Created on first use, so that loading axios does not delay the first screen.
+  let http: AxiosInstance | undefined;
+  const getHttp = () => (http ??= createHttp(options));
 
   return {
-    baseUrl,
-    token,
-    http,
+    baseUrl: options.baseUrl,
+    token: options.token ?? null,
+    get http() {
+      return getHttp();
+    },
     async call<Route extends RouteContract>(route: Route, ...[input]: CallArguments<Route>) {
       const { params = {}, query, body } = (input ?? {}) as RequestParts;
-      const reply = await http.request<RouteReply<Route>>({
+      const reply = await getHttp().request<RouteReply<Route>>({
         method: route.method,
         url: route.url.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
         params: query,

@@ -12,7 +12,7 @@ export const liftOf = ({ loadType }: Pick<Block, 'loadType'>, { load, reps }: Ef
     ? { weightKg: 0, assistKg: load.kg, reps }
     : { weightKg: load.kg, assistKg: null, reps };
 
-export function loggedSets(block: Block, blockIndex = 0): SetEntry[] {
+function convertLoggedRows(block: Block, blockIndex: number): SetEntry[] {
   const { exerciseId, superset } = block;
   return block.rows.flatMap(({ id, load, reps, completedAt, isPr, label, rpe, note }, order) => {
     if (completedAt === null || load === null || reps === null) return [];
@@ -20,6 +20,15 @@ export function loggedSets(block: Block, blockIndex = 0): SetEntry[] {
     const lift = liftOf(block, { load, reps });
     return { id, ...position, ...lift, typedIn: load.typedIn, completedAt, isPr, label, rpe, note };
   });
+}
+
+const loggedSetsCache = new WeakMap<Block, (readonly SetEntry[])[]>();
+
+/** Memoized by `block` and `blockIndex`, so an edit converts only the block that it changed. */
+export function loggedSets(block: Block, blockIndex = 0): readonly SetEntry[] {
+  const setsByIndex = loggedSetsCache.get(block) ?? [];
+  loggedSetsCache.set(block, setsByIndex);
+  return (setsByIndex[blockIndex] ??= convertLoggedRows(block, blockIndex));
 }
 
 /** What is stored and sent of a draft. Rows that are not checked stay on this device. */

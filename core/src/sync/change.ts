@@ -60,9 +60,10 @@ export function workoutEdit(workout: Workout, entries: RecordEntry[] = [], befor
     id: workout.id,
     ...editBetween(before && headerOf(before), headerOf(workout)),
     addedSets: workout.sets.filter((set) => !earlier.has(set.id)),
-    editedSets: workout.sets.filter(
-      (set) => earlier.has(set.id) && editBetween(earlier.get(set.id), set).edited.length > 0,
-    ),
+    editedSets: workout.sets.filter((set) => {
+      const previous = earlier.get(set.id);
+      return previous && previous !== set && editBetween(previous, set).edited.length > 0;
+    }),
     removedSetIds: [...earlier.keys()].filter((id) => !keptIds.has(id)),
     entries,
   };

@@ -2,9 +2,6 @@ import {
   combineReducers,
   configureStore,
   createListenerMiddleware,
-  SHOULD_AUTOBATCH,
-  isAction,
-  type Middleware,
   type ThunkAction,
   type UnknownAction,
 } from '@reduxjs/toolkit';
@@ -14,6 +11,7 @@ import type { Disk } from '../storage/disk';
 import { accountSlice } from './account/accountSlice';
 import { historySlice } from './history/historySlice';
 import { liveReducer } from './live/liveSlice';
+import { createNotificationBatching } from './notificationBatching';
 import { importsSlice } from './queue/importsSlice';
 import { queueSlice } from './queue/queueSlice';
 import { recordsSlice } from './records/recordsSlice';
@@ -41,21 +39,19 @@ interface ThunkContext {
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;
 
-/** Checking a set dispatches up to five actions. Batching runs every subscribed selector once instead of five times. */
-const markForBatching: Middleware = () => (next) => (action) =>
-  next(isAction(action) ? { ...action, meta: { [SHOULD_AUTOBATCH]: true } } : action);
-
-export const createAppStore = (preloadedState: Partial<RootState>, extraArgument: ThunkContext) =>
-  configureStore({
+export function createAppStore(preloadedState: Partial<RootState>, extraArgument: ThunkContext) {
+  const batching = createNotificationBatching(extraArgument.services.foreground);
+  return configureStore({
     reducer: rootReducer,
     preloadedState,
     // The development checks walk the whole state on every action, and it can hold years of sets.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false })
         .prepend(createListenerMiddleware().middleware)
-        .concat(markForBatching),
-    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+        .concat(batching.middleware),
+    enhancers: (defaults) => defaults({ autoBatch: batching.autoBatch }),
     devTools: false,
   });
+}
 
 export type AppStore = ReturnType<typeof createAppStore>;

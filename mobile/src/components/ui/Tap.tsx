@@ -10,6 +10,9 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
   children?: ReactNode;
 }
 
+/** React Native shows a press for at least 130 ms. React Native Web has no minimum, and reads this instead. */
+const releaseDelay = { delayPressOut: 50 };
+
 /** Anything that can be pressed: it always has a role and a name, and shows the press. */
 export function Tap({ label, onPress, role = 'button', style, ...rest }: TapProps) {
   return (
@@ -18,6 +21,7 @@ export function Tap({ label, onPress, role = 'button', style, ...rest }: TapProp
       aria-label={label}
       onPress={onPress && (() => void onPress())}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      {...releaseDelay}
       {...rest}
     />
   );

@@ -35,7 +35,6 @@ export const placeRestAlert =
 export function watchRest(store: AppStore, services: Services): () => void {
   let placing = Promise.resolve();
   let chimeTimer: ReturnType<typeof setTimeout> | undefined;
-  let updateTimer: typeof chimeTimer;
   let followed = '';
 
   // One at a time, so that a slow schedule cannot land after the Skip that cancels it. The timer on screen
@@ -52,7 +51,6 @@ export function watchRest(store: AppStore, services: Services): () => void {
   }
 
   function follow() {
-    updateTimer = undefined;
     const state = store.getState();
     const rest = selectRest(state);
     const wanted = rest ? [rest.endsAt, alertTime(state), nextSetText(state)].join() : '';
@@ -65,14 +63,12 @@ export function watchRest(store: AppStore, services: Services): () => void {
   }
 
   follow();
-  // Deferred past the tap's render, and coalesced to one run per batch of actions.
-  const stopFollowing = store.subscribe(() => (updateTimer ??= setTimeout(follow)));
+  const stopFollowing = store.subscribe(follow);
   // The lifter may be back from allowing notifications in the phone's settings.
   const stopWaking = services.foreground.subscribe((isAwake) => isAwake && followed !== '' && place());
   return () => {
     stopFollowing();
     stopWaking();
-    clearTimeout(updateTimer);
     clearTimeout(chimeTimer);
     inTurn(() => services.notifications.cancel(REST_NOTICE.id));
   };

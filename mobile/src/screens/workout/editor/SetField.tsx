@@ -16,6 +16,25 @@ interface SetFieldProps extends FieldAddress {
 
 const LARGE_FIGURES = { load: 5, reps: 3 };
 
+interface FieldTextProps {
+  text: string;
+  isLong: boolean;
+  isSelected: boolean;
+}
+
+const FieldText = memo(function FieldText({ text, isLong, isSelected }: FieldTextProps) {
+  return (
+    <Text
+      variant={isLong ? 'strong' : 'heading'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={CELL_TEXT_SCALE}
+      style={[styles.text, !isLong && styles.figure, isSelected && styles.selection]}
+    >
+      {text}
+    </Text>
+  );
+});
+
 export const SetField = memo(function SetField({ label, text, look, ...address }: SetFieldProps) {
   const { send } = useEditor();
   const isLong = text.length > LARGE_FIGURES[address.field];
@@ -26,14 +45,7 @@ export const SetField = memo(function SetField({ label, text, look, ...address }
       style={[styles.field, columns[address.field], styles[look]]}
       onPress={() => send(edits.fieldOpened(address))}
     >
-      <Text
-        variant={isLong ? 'strong' : 'heading'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={CELL_TEXT_SCALE}
-        style={[!isLong && styles.figure, look === 'selected' && styles.selection]}
-      >
-        {text}
-      </Text>
+      <FieldText text={text} isLong={isLong} isSelected={look === 'selected'} />
     </Tap>
   );
 });
@@ -52,6 +64,7 @@ const styles = themedStyles((palette) => ({
   selected: { borderColor: palette.link, backgroundColor: palette.field },
   typing: { borderColor: palette.link, backgroundColor: palette.field },
   wrong: { borderColor: palette.loss, backgroundColor: palette.field },
+  text: { overflow: 'visible' },
   figure: { fontSize: 18 },
   selection: { borderRadius: 3, backgroundColor: palette.action },
 }));

@@ -1,13 +1,11 @@
 import type { Unit } from '@rackmates/core/weights/units';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { FieldError, IconButton } from '../../../components/ui';
 import { setName } from '../../../format/sets';
 import { space, themedStyles } from '../../../theme';
 import { CheckButton } from './CheckButton';
 import { columns } from './columns';
-import { useEditorSelector } from './editorContext';
 import { fieldView, problemText } from './fieldText';
 import { LastTimeCell } from './LastTimeCell';
 import { useAnchor } from './listContext';
@@ -15,7 +13,7 @@ import { SetField } from './SetField';
 import { SetNumber } from './SetNumber';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useRemoveRow } from './useRemoveRow';
-import { selectRowViews } from './editorSelectors';
+import { useRowView } from './useRowView';
 
 interface SetRowProps {
   rowId: string;
@@ -24,7 +22,7 @@ interface SetRowProps {
 }
 
 function Cells({ rowId, unit, isLive, onRemove }: SetRowProps & { onRemove: () => void }) {
-  const view = useEditorSelector((editor) => selectRowViews(editor).get(rowId), shallowEqual);
+  const view = useRowView(rowId);
   if (!view) return null;
   const { row, number, status, typing } = view;
   const name = setName(row.label, number);

@@ -10,6 +10,8 @@ export interface EditorControls {
   getEditor: () => Editor | null;
   /** Takes effect at once unless the lifter is asked first, and gives false if they back out. */
   send: (edit: Edit) => Promise<boolean>;
+  /** Callbacks by row id. `send` calls one as soon as its row is checked, before the store notifies. */
+  checkListeners?: Map<string, () => void>;
 }
 
 const [ControlsContext, useEditor] = requiredContext<EditorControls>('The workout editor');

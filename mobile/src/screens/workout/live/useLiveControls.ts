@@ -2,7 +2,7 @@ import { findRow, isOpen } from '@rackmates/core/live/draft';
 import type { Editor } from '@rackmates/core/live/editor';
 import { gainOf, type Gain } from '@rackmates/core/records/gains';
 import { isAnyOf } from '@reduxjs/toolkit';
-import { useMemo } from 'react';
+import { startTransition, useMemo } from 'react';
 import { useServices } from '../../../hooks/useServices';
 import type { HapticCue } from '../../../services/haptics/haptics';
 import { useAppStore } from '../../../store/hooks';
@@ -28,6 +28,7 @@ export function useLiveControls(onRecord: (gain: Gain) => void): EditorControls 
   const askAbout = useSlipQuestion();
   return useMemo(() => {
     const getEditor = () => selectEditor(store.getState());
+    const checkListeners = new Map<string, () => void>();
 
     async function send(edit: Edit, confirmed = false): Promise<boolean> {
       const { records, slips } = store.dispatch(editLive(edit, { confirmed }));
@@ -40,10 +41,11 @@ export function useLiveControls(onRecord: (gain: Gain) => void): EditorControls 
       }
       const cue = record ? 'record' : cueAfter(edit, getEditor());
       if (cue) haptics.play(cue);
-      if (record) onRecord(gainOf(record.entry, record.beaten));
+      if (edits.rowChecked.match(edit)) checkListeners.get(edit.payload.rowId)?.();
+      if (record) startTransition(() => onRecord(gainOf(record.entry, record.beaten)));
       return true;
     }
 
-    return { getEditor, send };
+    return { getEditor, send, checkListeners };
   }, [store, haptics, askAbout, onRecord]);
 }

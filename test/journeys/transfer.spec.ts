@@ -1,10 +1,12 @@
 import { userRoutes } from '@rackmates/core/users/contract';
+import { unzipSync } from 'fflate';
 import { sampleExport, strongFile } from '../../core/test/importing';
 import { flip } from '../support/devControls';
+import { trainAndPost } from '../support/posting';
 import { strongHistory } from '../support/strongHistory';
 import { pullPage } from '../support/training';
 import { button, expect, field, press, shown, test } from './fixtures';
-import { answerWith, chooseFile, exportedText } from './steps/transfer';
+import { answerWith, chooseFile, exportedText, readExportedFile } from './steps/transfer';
 
 const setsOnServer = async (lifter) => (await pullPage(lifter.api)).workouts.flatMap(({ sets }) => sets);
 
@@ -117,4 +119,12 @@ test('both exports hold unsent work, and the CSV imports into another account', 
   await expect
     .poll(async () => lifts(await setsOnServer(other)))
     .toEqual(lifts(account.workouts.flatMap(({ sets }) => sets)));
+});
+
+test('posted selfies are exported as a ZIP archive', async ({ openApp, newLifter }) => {
+  const lifter = await newLifter();
+  const { imageKey } = await trainAndPost(lifter);
+  const page = await openApp(lifter, { path: '/export' });
+  const archive = unzipSync(await readExportedFile(page, 'Export ZIP'));
+  expect(Object.keys(archive)).toEqual([expect.stringContaining(`${imageKey}.jpg`), 'posts.json']);
 });

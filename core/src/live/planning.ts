@@ -50,7 +50,7 @@ export function planBlock(exercise: Exercise, { past, unit, newId }: Planner, em
 
 /** Last time's set with this row's number: a warm-up for a warm-up, and a working set for a working set. */
 export function lastTimeAt(
-  rows: Pick<Row, 'label'>[],
+  rows: readonly Pick<Row, 'label'>[],
   index: number,
   latest?: ExerciseSession,
 ): Effort | null {

@@ -51,6 +51,11 @@ export const postRoutes = defineRoutes({
     summary: 'Read a selfie as JPEG; for its author and their friends only',
     params: z.object({ imageKey: z.uuid() }),
   },
+  exportPhotos: {
+    method: 'GET',
+    url: '/me/export/photos',
+    summary: 'Read every selfie that you have posted, as a ZIP archive',
+  },
   feed: {
     method: 'GET',
     url: '/feed',

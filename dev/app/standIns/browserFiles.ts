@@ -1,5 +1,12 @@
 import type { Files } from '@rackmates/mobile/src/services/files/files';
 
+function saveBlob(name: string, blob: Blob) {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+  return Promise.resolve();
+}
+
 /** The browser's file chooser and downloads, in place of the phone's picker and share sheet. */
 export const browserFiles: Files = {
   pick: () =>
@@ -13,11 +20,13 @@ export const browserFiles: Files = {
       input.click();
     }),
 
-  share({ name, mimeType, text }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    Object.assign(document.createElement('a'), { href, download: name }).click();
-    URL.revokeObjectURL(href);
-    return Promise.resolve();
+  share: ({ name, mimeType, text }) => saveBlob(name, new Blob([text], { type: mimeType })),
+
+  async downloadArchive({ name, uri, headers }) {
+    const response = await fetch(uri, { headers });
+    if (!response.ok) throw new Error(`Downloading ${uri} failed with status ${response.status}`);
+    const blob = await response.blob();
+    return { share: () => saveBlob(name, blob) };
   },
 
   clearCache: () => undefined,

@@ -17,10 +17,15 @@ export async function uploadPhoto(api: ApiClient, photo: Blob): Promise<string> 
   return reply.data.imageKey;
 }
 
-export const photoSource = (api: ApiClient, imageKey: string) => ({
-  uri: api.http.getUri({ url: postRoutes.photo.url.replace(':imageKey', imageKey) }),
+const buildSource = (api: ApiClient, url: string) => ({
+  uri: api.http.getUri({ url }),
   headers: { Authorization: `Bearer ${api.token}` },
 });
+
+export const photoSource = (api: ApiClient, imageKey: string) =>
+  buildSource(api, postRoutes.photo.url.replace(':imageKey', imageKey));
+
+export const buildPhotoArchiveSource = (api: ApiClient) => buildSource(api, postRoutes.exportPhotos.url);
 
 export const createPost = (api: ApiClient, body: RouteInput<typeof postRoutes.create>['body']) =>
   api.call(postRoutes.create, { body });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { DAY, HOUR } from '@rackmates/core/time/spans';
 import { and, eq, gt, isNull, lte, notExists, or } from 'drizzle-orm';
 import type { Context } from '../context';
-import { notFound, tooManyRequests } from '../http/Refused';
+import { tooManyRequests } from '../http/Refused';
 import { posts } from '../posts/tables';
 import { photos } from './tables';
 
@@ -12,10 +12,11 @@ const MAX_UNPOSTED_PHOTOS = 50;
 
 export const photoPath = ({ settings }: Context, key: string) => join(settings.MEDIA_DIR, `${key}.jpg`);
 
-/** A restored backup can hold a post whose file is missing, so ENOENT maps to 404. */
-export const readPhoto = (context: Context, key: string): Promise<Buffer> =>
+/** A restored backup can hold a post whose file is missing, so ENOENT maps to null. */
+export const readPhoto = (context: Context, key: string): Promise<Buffer | null> =>
   readFile(photoPath(context, key)).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ENOENT' ? notFound('That photo is gone.') : error;
+    if (error.code === 'ENOENT') return null;
+    throw error;
   });
 
 export async function storePhoto(

@@ -12,7 +12,10 @@ export async function answerWith(page: Page, reading: string | RegExp) {
   await press(page, 'Continue');
 }
 
-export async function exportedText(page: Page, button: string) {
+export async function readExportedFile(page: Page, button: string) {
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, button)]);
-  return readFile(await download.path(), 'utf8');
+  return readFile(await download.path());
 }
+
+export const exportedText = async (page: Page, button: string) =>
+  String(await readExportedFile(page, button));

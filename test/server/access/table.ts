@@ -97,6 +97,7 @@ export const REQUESTS: [name: string, allowed: string[], Attempt?][] = [
   ['cheer:send', ['friend'], cheering],
   ['POST /heartbeat', SIGNED_IN, withBody(() => ({ workoutId: randomUUID(), elapsedMs: 0 }))],
 
+  ['GET /me/export/photos', OWNER, showing(WORDS.caption)],
   ['POST /media', SIGNED_IN, withBody(photoForm)],
   ['GET /media/:imageKey', CREW],
   ['GET /feed', CREW, showingOwner],

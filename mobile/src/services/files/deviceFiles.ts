@@ -28,6 +28,14 @@ export const deviceFiles: Files = {
     await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
   },
 
+  async downloadArchive({ name, uri, headers }) {
+    const directory = new Directory(Paths.cache, CACHE_FOLDERS.shared);
+    directory.create({ idempotent: true });
+    const file = await File.downloadFileAsync(uri, new File(directory, name), { headers, idempotent: true });
+    const options = { mimeType: 'application/zip', UTI: 'public.zip-archive', dialogTitle: name };
+    return { share: () => shareAsync(file.uri, options) };
+  },
+
   clearCache() {
     for (const name of Object.values(CACHE_FOLDERS)) {
       const folder = new Directory(Paths.cache, name);

@@ -10,11 +10,19 @@ export interface TextFile {
   text: string;
 }
 
+export interface RemoteArchive {
+  name: string;
+  uri: string;
+  headers: Record<string, string>;
+}
+
 export interface Files {
   /** Null if the lifter chooses none. */
   pick(): Promise<PickedFile | null>;
   /** Offers a file to the lifter, to save or send. */
   share(file: TextFile): Promise<void>;
+  /** Downloads a ZIP archive for the lifter to save or send. Rejects unless the status is 2xx. */
+  downloadArchive(archive: RemoteArchive): Promise<{ share: () => Promise<void> }>;
   /** Deletes the app's own copies of the files that were picked or shared. */
   clearCache(): void;
 }

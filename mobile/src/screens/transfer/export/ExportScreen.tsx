@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { reasonFor } from '../../../api/ApiError';
+import { buildPhotoArchiveSource } from '../../../api/posts';
 import { RestoreProgress } from '../../../components/sync/RestoreProgress';
 import { Header, Notice, Screen, Scroll, Text } from '../../../components/ui';
 import { formatCount } from '../../../format/numbers';
 import { useSyncStatus } from '../../../hooks/data/sync';
 import { useLifetimeTotals } from '../../../hooks/data/totals';
+import { useApi } from '../../../hooks/useApi';
 import { useToday } from '../../../hooks/useNow';
 import { useServices } from '../../../hooks/useServices';
 import type { TextFile } from '../../../services/files/files';
@@ -16,6 +18,7 @@ import { ExportCard } from './ExportCard';
 
 export function ExportScreen() {
   const dispatch = useAppDispatch();
+  const api = useApi();
   const { files } = useServices();
   const today = useToday();
   const totals = useLifetimeTotals();
@@ -31,6 +34,16 @@ export function ExportScreen() {
       await files.share({ ...file, text });
     });
 
+  const sharePhotos = () =>
+    run('Fetching your photos', async (pace) => {
+      setProblem(null);
+      const name = `rackmates-photos-${today}.zip`;
+      const archive = await files.downloadArchive({ name, ...buildPhotoArchiveSource(api) });
+      await pace(1);
+      await archive.share();
+    });
+
+  const offlineMessage = isOffline ? 'You’re offline. This one needs a connection.' : null;
   const footer = running ? (
     <JobProgress job={running} onStop={stop} />
   ) : (
@@ -60,12 +73,22 @@ export function ExportScreen() {
           icon="archive"
           title="Your whole account"
           summary="Everything we hold about you"
-          detail="Profile, workouts, records, splits, crew, posts and rivalries. Photos are listed, not included."
+          detail="Profile, workouts, records, splits, crew, posts and rivalries."
           label="Export JSON"
-          obstacle={isOffline ? 'You’re offline. This one needs a connection.' : null}
+          obstacle={offlineMessage}
           onPress={() =>
             share(exportAccount, { name: `rackmates-account-${today}.json`, mimeType: 'application/json' })
           }
+        />
+        <ExportCard
+          tone="rivalry"
+          icon="images"
+          title="Your photos"
+          summary="Every selfie you have posted"
+          detail="One JPEG for each post, with a list of their dates and captions."
+          label="Export ZIP"
+          obstacle={offlineMessage}
+          onPress={sharePhotos}
         />
       </Scroll>
     </Screen>

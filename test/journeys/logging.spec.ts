@@ -41,6 +41,21 @@ test('acceptance 2: a first Bench Press set of 5 × 60 kg shows a PR badge and s
     .toMatchObject([{ name: 'Chest', state: 'finished', sets: [{ weightKg: 60, reps: 5, isPr: true }] }]);
 });
 
+test('the check mark and the PR badge are rendered in the task that handles the tap', async ({
+  openApp,
+  newLifter,
+}) => {
+  const page = await openApp(await newLifter());
+  await startWorkout(page, 'Bench Press');
+  await press(page, 'Set 1 weight', 'Key 6', 'Key 0', 'Set 1 reps', 'Key 5');
+  const row = await button(page, 'Check set 1').evaluate(async (checkButton: HTMLElement) => {
+    checkButton.click();
+    await Promise.resolve();
+    return { isChecked: checkButton.ariaPressed, text: checkButton.parentElement.textContent };
+  });
+  expect(row).toEqual({ isChecked: 'true', text: expect.stringContaining('PR') });
+});
+
 test('acceptance 3: editing a 100 kg bench to 80 kg leaves the record at 100 kg', async ({
   openApp,
   newLifter,

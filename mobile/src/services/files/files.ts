@@ -10,7 +10,7 @@ export interface TextFile {
   text: string;
 }
 
-export interface RemoteArchive {
+interface RemoteArchive {
   name: string;
   uri: string;
   headers: Record<string, string>;

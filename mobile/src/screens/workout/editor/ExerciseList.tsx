@@ -59,6 +59,7 @@ export function ExerciseList({ isLive, ref, children }: ExerciseListProps) {
         onScroll={onScroll}
         onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
         style={styles.list}
+        contentContainerStyle={styles.container}
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>
           {blocks.map((block) => (
@@ -75,5 +76,7 @@ export function ExerciseList({ isLive, ref, children }: ExerciseListProps) {
 
 const styles = themedStyles((palette) => ({
   list: { flex: 1, backgroundColor: palette.page },
+  // In a column, browsers lay out `content` twice, so a change in one row would lay out every card again.
+  container: { flexDirection: 'row', justifyContent: 'center' },
   content: { ...column, gap: space.md, padding: space.md },
 }));

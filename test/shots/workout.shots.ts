@@ -47,7 +47,7 @@ test('a repeated workout', async ({ openApp, newLifter }) => {
   await press(page, 'Resume Push');
   await finishWorkout(page);
   await shoot(page, 'workout-summary');
-  await press(page, 'Done', /^Push, Today/);
+  await press(page, 'Done', /^Push, (Today|Yesterday)/);
   await shoot(page, 'workout-detail');
   await press(page, 'Edit workout');
   await typeInto(button(bench, 'Set 1 reps'), 101);

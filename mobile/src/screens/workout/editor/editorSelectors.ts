@@ -24,28 +24,33 @@ export const selectEditorDraft = (editor: Editor | null) => editor?.draft;
 export const selectEditorTyping = (editor: Editor | null) => editor?.typing ?? null;
 
 /** Applies uncommitted keypad input, so later rows and the plate display update on each key press. */
-const selectPreviewDraft = weakMapMemoize(({ draft, typing }: Editor) => applyTyping(draft, typing) ?? draft);
+const getPreviewDraft = ({ draft, typing }: Editor) => applyTyping(draft, typing) ?? draft;
 
 export const selectTypingTarget = weakMapMemoize(
-  (editor: Editor | null) => editor?.typing && findRow(selectPreviewDraft(editor), editor.typing.rowId),
+  (editor: Editor | null) => editor?.typing && findRow(getPreviewDraft(editor), editor.typing.rowId),
 );
 
-function selectRowStatus(editor: Editor, row: Row): RowStatus {
-  if (!isOpen(row)) return row.isPr ? 'record' : 'done';
-  return row.id === selectEditorSpot(editor)?.row?.id ? 'current' : 'waiting';
+function getRowStatus(row: Row, currentRowId: string | undefined): RowStatus {
+  if (isOpen(row)) return row.id === currentRowId ? 'current' : 'waiting';
+  return row.isPr ? 'record' : 'done';
 }
 
-export function selectRowView(editor: Editor | null, rowId: string): RowView | null {
-  const location = editor && findRow(selectPreviewDraft(editor), rowId);
-  if (!editor || !location) return null;
-  const { block, row } = location;
-  return {
-    row,
-    number: rowNumber(block.rows, block.rows.indexOf(row)),
-    status: selectRowStatus(editor, row),
-    typing: editor.typing?.rowId === rowId ? editor.typing : null,
-  };
-}
+export const selectRowViews = weakMapMemoize((editor: Editor | null) => {
+  const typing = selectEditorTyping(editor);
+  const currentRowId = selectEditorSpot(editor)?.row?.id;
+  const views = new Map<string, RowView>();
+  for (const { rows } of editor ? getPreviewDraft(editor).blocks : []) {
+    rows.forEach((row, index) => {
+      views.set(row.id, {
+        row,
+        number: rowNumber(rows, index),
+        status: getRowStatus(row, currentRowId),
+        typing: typing?.rowId === row.id ? typing : null,
+      });
+    });
+  }
+  return views;
+});
 
 const selectOutline = weakMapMemoize((editor: Editor | null) => {
   const blocks =

@@ -31,7 +31,7 @@ export const privacy: Page = {
       'Our hosting provider stores the data, and our mail provider delivers your sign-in codes. Apple or Google take your payments and are given a random account number with each. We look at content when it is reported, and disclose data only where the law requires it.',
     ],
     'Your choices': [
-      'We keep your data for as long as you have an account. In Settings you can correct your profile, export everything for free, and delete your account. You can also write to us for your photos or about any of this, or complain to your data protection authority.',
+      'We keep your data for as long as you have an account. In Settings you can correct your profile, export everything for free, and delete your account. You can also write to us about any of this, or complain to your data protection authority.',
     ],
   },
 };

@@ -7,12 +7,12 @@ import type { Feature } from '../feature';
 import { notFound } from '../http/Refused';
 import { requirePost } from '../posts/access';
 import { posts } from '../posts/tables';
+import { EXPORTS_PER_MINUTE } from '../users/account';
 import { streamPhotoArchive } from './photoArchive';
 import { readPhoto, storePhoto, sweepPhotos } from './store';
 import { readUpload, reencode, UPLOAD_LIMITS } from './upload';
 
 const UPLOADS_PER_MINUTE = 30;
-const EXPORTS_PER_MINUTE = 6;
 
 export const mediaFeature = (context: Context): Feature => ({
   async routes(serve, app) {

@@ -5,6 +5,8 @@ import type { Feature } from '../feature';
 import { preferencesOf, toMe } from './lifter';
 import { users, type User } from './tables';
 
+export const EXPORTS_PER_MINUTE = 6;
+
 /** Rows go by cascade. Features see to the rest: sessions, photos, and results that others keep. */
 export const deleteAccount = (context: Context, features: Feature[], userId: string): Promise<void> =>
   inTransaction(context, async (transaction) => {

@@ -2,12 +2,10 @@ import { userRoutes } from '@rackmates/core/users/contract';
 import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Feature } from '../feature';
-import { deleteAccount, exportAccount } from './account';
+import { deleteAccount, exportAccount, EXPORTS_PER_MINUTE } from './account';
 import { toMe } from './lifter';
 import { changeProfile, createUser } from './profiles';
 import { users } from './tables';
-
-const EXPORTS_PER_MINUTE = 6;
 
 /** `features` are those that hold a part of an account. */
 export const usersFeature = (context: Context, features: Feature[]): Feature => ({

@@ -1,12 +1,16 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { Files, TextFile } from './files';
+import type { Files } from './files';
 
-const APPLE_TYPES: Record<TextFile['mimeType'], string> = {
+const APPLE_TYPES = {
   'text/csv': 'public.comma-separated-values-text',
   'application/json': 'public.json',
+  'application/zip': 'public.zip-archive',
 };
+
+const shareFile = ({ uri }: File, name: string, mimeType: keyof typeof APPLE_TYPES) =>
+  shareAsync(uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
 
 /** The first is expo-document-picker's own. */
 const CACHE_FOLDERS = { picked: 'DocumentPicker', shared: 'exports' };
@@ -25,15 +29,14 @@ export const deviceFiles: Files = {
     const file = new File(Paths.cache, CACHE_FOLDERS.shared, name);
     file.create({ overwrite: true, intermediates: true });
     file.write(text);
-    await shareAsync(file.uri, { mimeType, UTI: APPLE_TYPES[mimeType], dialogTitle: name });
+    await shareFile(file, name, mimeType);
   },
 
   async downloadArchive({ name, uri, headers }) {
     const directory = new Directory(Paths.cache, CACHE_FOLDERS.shared);
     directory.create({ idempotent: true });
     const file = await File.downloadFileAsync(uri, new File(directory, name), { headers, idempotent: true });
-    const options = { mimeType: 'application/zip', UTI: 'public.zip-archive', dialogTitle: name };
-    return { share: () => shareAsync(file.uri, options) };
+    return { share: () => shareFile(file, name, 'application/zip') };
   },
 
   clearCache() {

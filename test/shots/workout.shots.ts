@@ -9,10 +9,13 @@ import { shoot } from './shoot';
 
 const ALLOWED = { notifications: { asked: true } };
 
-test('a repeated workout', async ({ openApp, newLifter }) => {
+test('a repeated workout', async ({ server, openApp, newLifter }) => {
+  // Starts at noon, so that the 52 minutes of the workout never cross midnight.
+  const now = new Date().setUTCHours(12, 0, 0, 0);
+  server.clock.set(now);
   const lifter = await newLifter();
-  await uploadTraining(lifter, sampleTraining({ workouts: 90, until: Date.now() }));
-  const page = await openApp(lifter, { now: Date.now(), devState: ALLOWED });
+  await uploadTraining(lifter, sampleTraining({ workouts: 90, until: now }));
+  const page = await openApp(lifter, { now, devState: ALLOWED });
   const bench = exerciseCard(page, 'Bench Press');
   await press(page, 'Start next: Push');
   await shoot(page, 'workout-start');
@@ -47,7 +50,7 @@ test('a repeated workout', async ({ openApp, newLifter }) => {
   await press(page, 'Resume Push');
   await finishWorkout(page);
   await shoot(page, 'workout-summary');
-  await press(page, 'Done', /^Push, (Today|Yesterday)/);
+  await press(page, 'Done', /^Push, Today/);
   await shoot(page, 'workout-detail');
   await press(page, 'Edit workout');
   await typeInto(button(bench, 'Set 1 reps'), 101);

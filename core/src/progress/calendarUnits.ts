@@ -3,7 +3,6 @@ import { dateOf, dayOf, mondayOf, shiftDay, type Day, type DayRange } from '../t
 
 export type CalendarUnit = 'day' | 'week' | 'month' | 'year';
 
-// Months and years are cut from the text, because a chart asks this once for every workout in a lifetime.
 const FIRST_DAY: Record<CalendarUnit, (day: Day) => Day> = {
   day: (day) => day,
   week: (day) => mondayOf(day),

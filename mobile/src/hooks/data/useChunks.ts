@@ -13,6 +13,7 @@ export function useChunks<Item>(chunks: Chunk[], loadedIn: (history: HistoryStat
   return useMemo(() => {
     const gap = lists.indexOf(undefined);
     const ready = gap < 0 ? lists : lists.slice(0, gap);
+    // `concat` copies whole lists, where `flatMap` would visit each of thousands of items.
     return { items: new Array<Item>().concat(...ready.map((list) => list ?? [])), isWhole: gap < 0 };
   }, [lists]);
 }

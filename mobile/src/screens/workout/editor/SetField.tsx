@@ -64,6 +64,7 @@ const styles = themedStyles((palette) => ({
   selected: { borderColor: palette.link, backgroundColor: palette.field },
   typing: { borderColor: palette.link, backgroundColor: palette.field },
   wrong: { borderColor: palette.loss, backgroundColor: palette.field },
+  // `numberOfLines` clips in a browser, and each clip adds to the cost of painting a check.
   text: { overflow: 'visible' },
   figure: { fontSize: 18 },
   selection: { borderRadius: 3, backgroundColor: palette.action },
